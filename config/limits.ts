@@ -1,0 +1,21 @@
+/** Input past one of these is refused with a message that names it. */
+export const limits = {
+  photosPerFinding: 10,
+  findingsPerInspection: 2_000,
+  textLength: 20_000,
+  imageMegabytes: 50,
+  imageMegapixels: 110,
+  attachmentMegabytes: 50,
+  markersPerPlan: 500,
+  signatureSlots: 4,
+  signatureLength: 200_000,
+  cycleMonths: 120,
+  opsPerPush: 500,
+  /** One record as JSON, in characters. */
+  recordLength: 2_000_000,
+  passwordLength: 8,
+} as const;
+
+export const MEGABYTE = 1024 * 1024;
+export const DUE_SOON_DAYS = 30;
+export const UPLOAD_RETRIES = 5;

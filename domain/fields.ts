@@ -1,0 +1,45 @@
+import { string, type StringSchema } from 'yup';
+import { limits } from '@/config/limits';
+import { isDay } from './dates';
+
+// Field rules for forms, the store and the server. Every message is a `RuleCode`.
+
+const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
+const INSTANT = /^(19|2\d)\d\d-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
+const EMAIL = /^[^\s@<>(),;:"\\[\]\p{Cc}]+@[\p{L}\p{M}\p{N}-]+(\.[\p{L}\p{M}\p{N}-]+)+$/u;
+
+export const MEDIA_KEY = /^[A-Za-z0-9][\w.-]{0,127}$/;
+
+export const isUuid = (value: string): boolean => UUID.test(value);
+export const isEmail = (value: string): boolean => value.length <= 254 && EMAIL.test(value);
+export const cleanEmail = (value: string): string => value.trim().toLowerCase();
+
+type Optional = StringSchema<string | undefined>;
+
+export const uuid = (): Optional => string().matches(UUID, 'invalid');
+export const mediaKey = (): Optional => string().matches(MEDIA_KEY, 'invalid');
+export const text = (): Optional => string().max(limits.textLength, 'tooLong');
+
+export const requiredText = (): StringSchema<string> =>
+  text()
+    .required('required')
+    .test('blank', 'required', (value) => !value || value.trim() !== '');
+
+export const day = (): Optional => string().test('day', 'date', (value) => value == null || isDay(value));
+
+export const instant = (): Optional =>
+  string().test(
+    'instant',
+    'date',
+    (value) => value == null || (INSTANT.test(value) && !Number.isNaN(Date.parse(value))),
+  );
+
+/** For forms: empty, or an address however it is spaced or capitalised. */
+export const email = (): Optional =>
+  string().test('email', 'email', (value) => !value?.trim() || isEmail(cleanEmail(value)));
+
+/** Move, line and curve commands only, so a path can be placed in any page as it is. */
+export const svgPath = (): Optional =>
+  string()
+    .max(limits.signatureLength, 'signatureTooLong')
+    .matches(/^[MLQCZmlqcz\d\s.,-]*$/, 'invalid');

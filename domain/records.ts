@@ -1,0 +1,223 @@
+import { array, boolean, number, object, string, type InferType } from 'yup';
+import { limits } from '@/config/limits';
+import { day, instant, mediaKey, requiredText, svgPath, text, uuid } from './fields';
+
+const synced = {
+  id: uuid().required('required'),
+  updatedAt: instant().required('required'),
+  /** Set by the server when it undoes a delete because other work depends on the record. */
+  restoredAt: instant(),
+};
+const ofClient = { ...synced, clientId: uuid().required('required') };
+
+/** When `order` or `rank` last changed. Moving a record leaves its `updatedAt` alone. */
+const movedAt = instant();
+const status = string().oneOf(['open', 'done'] as const, 'invalid');
+const pixels = number().min(0, 'invalid').max(1_000_000, 'invalid');
+const fraction = number().min(0, 'invalid').max(1, 'invalid').required('required');
+const fingerprint = string().matches(/^[0-9a-f]{64}$/, 'invalid');
+const utcOffset = number().integer('invalid').min(-1440, 'invalid').max(1440, 'invalid');
+
+export const schemas = {
+  client: object({
+    ...synced,
+    name: requiredText(),
+    contactEmail: text().nullable(),
+    note: text().default(''),
+    reminderTo: string()
+      .oneOf(['self', 'client', 'both'] as const, 'invalid')
+      .default('self'),
+    createdAt: instant(),
+    teamId: text(),
+    deleted: boolean(),
+  }),
+  /** Its status and signing time come from its seals. */
+  inspection: object({
+    ...ofClient,
+    title: text().default(''),
+    date: day().required('required'),
+    location: text().default(''),
+    inspector: text(),
+  }),
+  finding: object({
+    ...ofClient,
+    inspectionId: uuid().required('required'),
+    description: text().default(''),
+    riskLevelId: uuid().required('required'),
+    responsible: text().default(''),
+    deadline: day().nullable(),
+    status: status.default('open'),
+    location: text(),
+    action: text(),
+    /** Only grows, so that two people's additions both stay. A photo is removed by deleting its record. */
+    photoIds: array(uuid().required('required')).max(1000, 'photoLimit').default([]),
+    order: number().integer('invalid').default(0),
+    movedAt,
+  }),
+  /** A later change to a finding. An absent field is left as it was; a null deadline clears it. */
+  followUp: object({
+    ...ofClient,
+    findingId: uuid().required('required'),
+    by: text().default(''),
+    status,
+    deadline: day().nullable(),
+    responsible: text(),
+    riskLevelId: uuid(),
+    note: text(),
+  }),
+  /** A finding's photo, a plan's image or a document's attachment. */
+  photo: object({
+    ...synced,
+    ownerType: string()
+      .oneOf(['finding', 'plan', 'document'] as const, 'invalid')
+      .required('required'),
+    ownerId: uuid(),
+    remoteKey: mediaKey().nullable(),
+    /** The small copy that lists and reports use. */
+    printKey: mediaKey(),
+    width: pixels.default(0),
+    height: pixels.default(0),
+    fileName: text(),
+    mimeType: text(),
+  }),
+  /** The highest rank is the most severe. */
+  riskLevel: object({
+    ...synced,
+    label: requiredText(),
+    color: string()
+      .matches(/^#([0-9a-f]{3}){1,2}$/i, 'invalid')
+      .required('required'),
+    rank: number().integer('invalid').required('required'),
+    movedAt,
+    teamId: text(),
+  }),
+  findingTemplate: object({
+    ...synced,
+    text: requiredText(),
+    riskLevelId: uuid().nullable(),
+    tags: array(text().defined('required')).max(1000, 'tooBig').default([]),
+    useCount: number().integer('invalid').min(0, 'invalid').default(0),
+    location: text(),
+    action: text(),
+    teamId: text(),
+  }),
+  signature: object({
+    ...synced,
+    inspectionId: uuid().required('required'),
+    slot: number()
+      .integer('invalid')
+      .min(1, 'invalid')
+      .max(limits.signatureSlots, 'signatureLimit')
+      .required('required'),
+    name: requiredText(),
+    role: text().default(''),
+    svgPath: svgPath().required('signatureEmpty'),
+    signedAt: instant().required('required'),
+    /** Minutes east of UTC where it was signed. */
+    utcOffset,
+    /** Of the content that the signer saw. */
+    fingerprint,
+  }),
+  /** Points to the file that holds a signed report. Write-once. */
+  seal: object({
+    ...ofClient,
+    inspectionId: uuid().required('required'),
+    fingerprint: fingerprint.required('required'),
+    bodyKey: mediaKey().required('required'),
+    logoKey: mediaKey(),
+    signedAt: instant().required('required'),
+    findings: array(
+      object({
+        id: uuid().required('required'),
+        /** Reveals an edit that arrives after sealing. */
+        digest: string().max(64, 'invalid').required('required'),
+      }).required('required'),
+    ).required('required'),
+    photoIds: array(uuid().required('required')).required('required'),
+  }),
+  document: object({
+    ...ofClient,
+    title: requiredText(),
+    fileId: uuid().nullable(),
+    expiresOn: day().nullable(),
+  }),
+  device: object({
+    ...ofClient,
+    name: requiredText(),
+    serial: text().default(''),
+    lastReview: day().required('required'),
+    cycleMonths: number()
+      .typeError('cycle')
+      .integer('cycle')
+      .min(1, 'cycle')
+      .max(limits.cycleMonths, 'cycle')
+      .required('cycle'),
+  }),
+  qualification: object({
+    ...ofClient,
+    staffName: requiredText(),
+    title: requiredText(),
+    expiresOn: day().required('required'),
+  }),
+  plan: object({
+    ...ofClient,
+    title: requiredText(),
+    photoId: uuid().required('required'),
+    markers: array(
+      object({
+        n: number().integer('invalid').min(1, 'invalid').required('required'),
+        x: fraction,
+        y: fraction,
+        note: text().default(''),
+      }).required('required'),
+    )
+      .max(limits.markersPerPlan, 'markerLimit')
+      .default([]),
+  }),
+  /** One per team, under `COMPANY_ID`. */
+  company: object({
+    ...synced,
+    name: text().default(''),
+    logo: object({
+      key: mediaKey().required('required'),
+      width: pixels.required('required'),
+      height: pixels.required('required'),
+    })
+      .nullable()
+      .optional()
+      .default(undefined),
+  }),
+};
+
+export const COMPANY_ID = '00000000-0000-4000-8000-000000000001';
+
+export type Entity = keyof typeof schemas;
+export type Records = { [E in Entity]: InferType<(typeof schemas)[E]> };
+export type AnyRecord = Records[Entity];
+
+/** A record together with its kind; narrows on `entity`. */
+export type Entry = { [E in Entity]: { entity: E; record: Records[E] } }[Entity];
+
+export interface RecordRef {
+  entity: Entity;
+  id: string;
+}
+
+export type Client = Records['client'];
+export type Inspection = Records['inspection'];
+export type Finding = Records['finding'];
+export type FollowUp = Records['followUp'];
+export type Photo = Records['photo'];
+export type RiskLevel = Records['riskLevel'];
+export type FindingTemplate = Records['findingTemplate'];
+export type Signature = Records['signature'];
+export type Seal = Records['seal'];
+export type ClientDocument = Records['document'];
+export type Device = Records['device'];
+export type Qualification = Records['qualification'];
+export type Plan = Records['plan'];
+export type Marker = Plan['markers'][number];
+export type Company = Records['company'];
+
+export const isEntity = (name: string): name is Entity => Object.hasOwn(schemas, name);
+export const keyOf = (entity: Entity, id: string): string => `${entity}/${id}`;
