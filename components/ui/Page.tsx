@@ -1,0 +1,104 @@
+import type { Href } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWidth } from '@/hooks/useWidth';
+import { IconButton } from './Button';
+import { goBack } from './goBack';
+import { IconTile } from './Icon';
+import { Text } from './Text';
+import { useDocumentTitle } from './useDocumentTitle';
+
+interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  icon?: LucideIcon;
+  /** Shows a back button. An address is where it leads when there is no history; a function replaces it. */
+  back?: Href | (() => void);
+  /** Buttons at the header's end. They wrap below the title when there is no room. */
+  actions?: ReactNode;
+}
+
+function Header({ title, subtitle, icon, back, actions }: HeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { phone } = useWidth();
+  return (
+    <View className="flex-row flex-wrap items-center gap-3">
+      <View className="shrink grow basis-44 flex-row items-center gap-3">
+        {back && (
+          <IconButton
+            label={t('common.back')}
+            icon={ArrowLeft}
+            mirror
+            variant="secondary"
+            onPress={typeof back === 'function' ? back : () => goBack(back)}
+          />
+        )}
+        {icon && !phone && <IconTile icon={icon} large />}
+        <View className="flex-1">
+          <Text variant="title" level={1} numberOfLines={2}>
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text variant="soft" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+      </View>
+      {actions && <View className="max-w-full flex-row flex-wrap items-center gap-2">{actions}</View>}
+    </View>
+  );
+}
+
+interface Props extends HeaderProps {
+  /** False for a screen that brings its own list: the children then fill the height. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  /** Uses the whole width instead of at most 1200 px. */
+  fluid?: boolean;
+  /** Buttons that stay at the bottom, above the keyboard. Give them `grow md:grow-0` to fill a phone's width. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** The frame of every screen: header, content spaced by 16 px, sticky footer, safe areas and document title. */
+export function Page({ scroll = true, scrollRef, fluid, footer, children, ...header }: Props): ReactElement {
+  const { bottom, left, right } = useSafeAreaInsets();
+  useDocumentTitle(header.title);
+  const column = `w-full self-center ${fluid ? '' : 'max-w-page'}`;
+  const content = (
+    <View className={`${column} gap-4 p-4 md:p-6 ${scroll ? '' : 'flex-1'}`}>
+      <Header {...header} />
+      {children}
+    </View>
+  );
+  return (
+    <View
+      className="flex-1 bg-page"
+      style={{ paddingHorizontal: Math.max(left, right), paddingBottom: footer || scroll ? 0 : bottom }}
+    >
+      {scroll ? (
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingBottom: footer ? 0 : bottom }}
+        >
+          {content}
+        </ScrollView>
+      ) : (
+        content
+      )}
+      {footer && (
+        <View className="border-t border-hairline bg-card" style={{ paddingBottom: bottom }}>
+          <View className={`${column} flex-row flex-wrap items-center justify-end gap-3 px-4 py-3 md:px-6`}>
+            {footer}
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { colors } from '@/config/theme';
+import { Field, INPUT_TEXT, inputBox, type FieldProps } from './Field';
+
+export interface TextFieldProps extends FieldProps, TextInputProps {
+  ref?: Ref<TextInput>;
+  /** An icon button inside the field's end. */
+  accessory?: ReactNode;
+}
+
+/** A labelled text input. Takes every `TextInput` prop, such as `value`, `onChangeText` and `multiline`. */
+export function TextField(props: TextFieldProps): ReactElement {
+  const { label, hint, error, disabled, className, accessory, ...input } = props;
+  return (
+    <Field label={label} hint={hint} error={error} className={className}>
+      <View>
+        <TextInput
+          aria-label={label}
+          aria-invalid={!!error}
+          readOnly={disabled}
+          placeholderTextColor={colors.ink.muted}
+          textAlignVertical={input.multiline ? 'top' : 'center'}
+          className={`${INPUT_TEXT} ${inputBox(props)} py-2.5 ps-3 ${accessory ? 'pe-12' : 'pe-3'} ${input.multiline ? 'min-h-24 web:[field-sizing:content]' : ''}`}
+          {...input}
+        />
+        {accessory && <View className="absolute end-0 top-0">{accessory}</View>}
+      </View>
+    </Field>
+  );
+}

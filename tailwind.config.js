@@ -1,0 +1,49 @@
+const { colors, tones } = require('./config/theme');
+
+const web = (process.env.NATIVEWIND_OS ?? 'web') === 'web';
+
+const type = (fontSize, lineHeight, fontWeight, color = colors.ink.DEFAULT) => ({
+  fontFamily: web ? 'Inter, system-ui, sans-serif' : 'Inter',
+  fontSize: `${fontSize / 16}rem`,
+  lineHeight: `${lineHeight / 16}rem`,
+  fontWeight,
+  color,
+  // Text starts at the app's side whatever its own script. Phones mirror `left` by themselves.
+  textAlign: web ? 'var(--start)' : 'left',
+});
+
+/** Component classes come before utilities, so any `className` overrides them. */
+const typeScale = {
+  '.type-body': type(14, 20, '400'),
+  '.type-strong': type(14, 20, '600'),
+  '.type-soft': type(14, 20, '400', colors.ink.soft),
+  '.type-label': type(12, 16, '600', colors.ink.soft),
+  '.type-caption': type(12, 16, '400', colors.ink.soft),
+  '.type-subheading': type(16, 24, '600'),
+  '.type-heading': type(18, 26, '700'),
+  '.type-title': type(20, 28, '700'),
+  '.type-figure': type(24, 32, '700'),
+  '.type-input': type(16, 22, '400'),
+};
+
+const page = {
+  html: { '--start': 'left', '--ring': colors.brand.DEFAULT, WebkitFontSmoothing: 'antialiased' },
+  'html[dir=rtl]': { '--start': 'right' },
+  '.bg-brand > *': { '--ring': colors.card },
+  ':focus-visible': { outline: '2px solid var(--ring)', outlineOffset: '2px' },
+  ':is(input, textarea, select, [role=tab], [role=row], .ring-inside):focus-visible': { outlineOffset: '-2px' },
+};
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: { extend: { colors: { ...colors, ...tones }, maxWidth: { page: '1200px' } } },
+  plugins: [
+    ({ addBase, addComponents }) => {
+      addComponents(typeScale);
+      if (web) addBase(page);
+    },
+  ],
+};
