@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import type { InferType } from 'yup';
+import type { SignedIn } from '@/domain/account';
+import type { signInSchema, signUpSchema } from '@/domain/accountRules';
+import type { UserRow } from '../database/tables';
+import type { Deps } from '../deps';
+import { Refusal } from '../errors';
+import { createTeam, teamWithCode } from '../team/teams';
+import { hashPassword, verifyPassword } from './passwords';
+import { startSession } from './sessions';
+
+export async function signUp(
+  { db, clock, settings }: Deps,
+  form: InferType<typeof signUpSchema>,
+): Promise<SignedIn> {
+  const passwordHash = await hashPassword(form.password);
+  return db.transaction().execute(async (trx) => {
+    const joined = form.inviteCode ? await teamWithCode(trx, form.inviteCode) : undefined;
+    if (form.inviteCode && !joined) throw new Refusal(422, 'inviteCode');
+    // A closed server still takes its first account, or nobody could ever invite.
+    if (!joined && settings.signUp === 'invitation') {
+      const anyTeam = await trx.selectFrom('teams').select('id').limit(1).executeTakeFirst();
+      if (anyTeam) throw new Refusal(403, 'signUpClosed');
+    }
+
+    const now = clock();
+    const user: UserRow = {
+      id: randomUUID(),
+      team_id: joined ?? randomUUID(),
+      role: joined ? 'member' : 'owner',
+      email: form.email,
+      password_hash: passwordHash,
+      name: form.name ?? '',
+      country: form.country,
+      language: form.language,
+      time_zone: form.timeZone ?? 'UTC',
+      signature: null,
+      created_at: now.toISOString(),
+      removed_at: null,
+    };
+    if (!joined) await createTeam(trx, user, now);
+    const { numInsertedOrUpdatedRows } = await trx
+      .insertInto('users')
+      .values(user)
+      .onConflict((conflict) => conflict.doNothing())
+      .executeTakeFirst();
+    if (!numInsertedOrUpdatedRows) throw new Refusal(409, 'emailTaken');
+    return startSession(trx, user, now);
+  });
+}
+
+export async function signIn({ db, clock }: Deps, form: InferType<typeof signInSchema>): Promise<SignedIn> {
+  // An address has at most one account in a team, after any number of removed ones.
+  const user = await db
+    .selectFrom('users')
+    .selectAll()
+    .where('email', '=', form.email)
+    .orderBy('removed_at', (order) => order.desc().nullsFirst())
+    .executeTakeFirst();
+  const matches = await verifyPassword(form.password, user?.password_hash);
+  if (!user || !matches) throw new Refusal(401, 'credentials');
+  if (user.removed_at) throw new Refusal(401, 'removed');
+
+  return db.transaction().execute(async (trx) => {
+    // Locks the account and finds it unchanged, or a reset during the hashing would leave this sign-in alive.
+    const { numUpdatedRows } = await trx
+      .updateTable('users')
+      .set({ password_hash: user.password_hash })
+      .where('id', '=', user.id)
+      .where('password_hash', '=', user.password_hash)
+      .executeTakeFirst();
+    if (!numUpdatedRows) throw new Refusal(401, 'credentials');
+    return startSession(trx, user, clock());
+  });
+}

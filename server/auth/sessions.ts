@@ -1,0 +1,65 @@
+import { createHash, randomBytes } from 'node:crypto';
+import type { FastifyInstance } from 'fastify';
+import type { SignedIn, User } from '@/domain/account';
+import type { Db, UserRow } from '../database/tables';
+import { Refusal } from '../errors';
+
+export interface Account extends Pick<User, 'id' | 'teamId' | 'role'> {
+  tokenHash: string;
+}
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Who is calling, from the server's own record of the token. Absent on public routes. */
+    account: Account;
+  }
+  interface FastifyContextConfig {
+    public?: boolean;
+  }
+}
+
+export const newToken = (): string => randomBytes(32).toString('base64url');
+
+/** Only hashes are stored, so a copy of the database signs nobody in. */
+export const hashToken = (token: string): string => createHash('sha256').update(token).digest('hex');
+
+export const userOf = (row: UserRow): User => ({
+  id: row.id,
+  email: row.email,
+  name: row.name,
+  country: row.country,
+  language: row.language,
+  timeZone: row.time_zone,
+  signature: row.signature,
+  teamId: row.team_id,
+  role: row.role,
+});
+
+export async function startSession(db: Db, user: UserRow, now: Date): Promise<SignedIn> {
+  const token = newToken();
+  await db
+    .insertInto('sessions')
+    .values({ token_hash: hashToken(token), user_id: user.id, created_at: now.toISOString() })
+    .execute();
+  return { token, user: userOf(user) };
+}
+
+/** Refuses strangers on every route of this scope that is not public, before any body is read. */
+export function requireAccounts(api: FastifyInstance, db: Db): void {
+  api.decorateRequest('account');
+  api.addHook('onRequest', async (request) => {
+    if (request.routeOptions.config.public) return;
+    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    if (!token) throw new Refusal(401, 'signedOut');
+    const tokenHash = hashToken(token);
+    const user = await db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.user_id')
+      .select(['users.id', 'team_id', 'role', 'removed_at'])
+      .where('token_hash', '=', tokenHash)
+      .executeTakeFirst();
+    if (!user) throw new Refusal(401, 'signedOut');
+    if (user.removed_at) throw new Refusal(401, 'removed');
+    request.account = { id: user.id, teamId: user.team_id, role: user.role, tokenHash };
+  });
+}

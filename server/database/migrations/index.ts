@@ -1,0 +1,40 @@
+import { PostgresAdapter, sql, type Kysely } from 'kysely';
+import { SetupError } from '../../errors';
+import type { Db } from '../tables';
+import { teams } from './001-teams';
+import { reminders } from './002-reminders';
+
+/** A database's version is the number of these that it has run. Append only. */
+const migrations = [teams, reminders];
+
+/** Any number that no other program on the same database takes as an advisory lock. */
+const LOCK = 7_105_310_926;
+
+/**
+ * Runs what is missing in one transaction, under a lock. Kysely's own migrator has neither on SQLite,
+ * so a crash or a second process could leave half a schema.
+ */
+export async function migrate(db: Db): Promise<void> {
+  const postgres = db.getExecutor().adapter instanceof PostgresAdapter;
+  const versions = db as unknown as Kysely<{ schema_versions: { version: number } }>;
+  await versions.transaction().execute(async (trx) => {
+    if (postgres) await sql`select pg_advisory_xact_lock(${sql.lit(LOCK)})`.execute(trx);
+    await trx.schema
+      .createTable('schema_versions')
+      .ifNotExists()
+      .addColumn('version', 'integer', (column) => column.primaryKey())
+      .execute();
+    const done = await trx.selectFrom('schema_versions').select('version').execute();
+    if (done.some(({ version }) => version > migrations.length)) {
+      throw new SetupError('The database was written by a newer release. Update this server to open it.');
+    }
+    for (const [index, migration] of migrations.entries()) {
+      if (index < done.length) continue;
+      await migration(trx.schema, postgres ? sql`text collate "C"` : sql`text`);
+      await trx
+        .insertInto('schema_versions')
+        .values({ version: index + 1 })
+        .execute();
+    }
+  });
+}

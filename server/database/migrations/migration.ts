@@ -1,0 +1,4 @@
+import type { Expression, SchemaModule } from 'kysely';
+
+/** `text` is the column type for text that sorts byte by byte on both databases, as instants and keys must. */
+export type Migration = (schema: SchemaModule, text: Expression<unknown>) => Promise<void>;

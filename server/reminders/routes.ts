@@ -1,0 +1,3 @@
+import type { Routes } from '../deps';
+
+export const reminderRoutes: Routes = async () => {};
