@@ -2,7 +2,6 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 
 /** A calendar date such as `2027-01-06`: the same day in every time zone. Days compare as strings. */
 export type Day = string;
@@ -13,7 +12,7 @@ export type Instant = string;
 export const dayOf = (moment: Date): Day => lightFormat(moment, 'yyyy-MM-dd');
 
 /** Local noon on the day, for formatters and pickers. */
-export const dateOf = (day: Day): Date => parseISO(`${day}T12:00`);
+export const dateOf = (day: Day): Date => new Date(`${day}T12:00:00`);
 
 export const plusDays = (day: Day, days: number): Day => dayOf(addDays(dateOf(day), days));
 export const plusMonths = (day: Day, months: number): Day => dayOf(addMonths(dateOf(day), months));
@@ -24,7 +23,8 @@ export const daysUntil = (day: Day, today: Day): number =>
 
 /** Years outside 1900–2999 are typing slips. */
 export const isDay = (text: string): boolean =>
-  /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) && !Number.isNaN(dateOf(text).getTime());
+  /^(19|2\d)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(text) &&
+  dateOf(text).getDate() === Number(text.slice(8));
 
 export const instantAt = (milliseconds: number): Instant => new Date(milliseconds).toISOString();
 export const justAfter = (instant: Instant): Instant => instantAt(Date.parse(instant) + 1);

@@ -1,4 +1,4 @@
-import { array, boolean, number, object, string, type InferType } from 'yup';
+import { array, number, object, string, type InferType } from 'yup';
 import { limits } from '@/config/limits';
 import { day, instant, mediaKey, requiredText, svgPath, text, uuid } from './fields';
 
@@ -28,8 +28,6 @@ export const schemas = {
       .oneOf(['self', 'client', 'both'] as const, 'invalid')
       .default('self'),
     createdAt: instant(),
-    teamId: text(),
-    deleted: boolean(),
   }),
   /** Its status and signing time come from its seals. */
   inspection: object({
@@ -89,7 +87,6 @@ export const schemas = {
       .required('required'),
     rank: number().integer('invalid').required('required'),
     movedAt,
-    teamId: text(),
   }),
   findingTemplate: object({
     ...synced,
@@ -99,7 +96,6 @@ export const schemas = {
     useCount: number().integer('invalid').min(0, 'invalid').default(0),
     location: text(),
     action: text(),
-    teamId: text(),
   }),
   signature: object({
     ...synced,
@@ -168,7 +164,7 @@ export const schemas = {
         n: number().integer('invalid').min(1, 'invalid').required('required'),
         x: fraction,
         y: fraction,
-        note: text().default(''),
+        note: text().defined('required'),
       }).required('required'),
     )
       .max(limits.markersPerPlan, 'markerLimit')

@@ -1,0 +1,28 @@
+/** Letters that have no decomposed form, under the spelling that people type instead. */
+const PLAIN: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  ħ: 'h',
+  þ: 'th',
+  ı: 'i',
+  ς: 'σ',
+};
+
+/** Lower case, without accents or Arabic and Hebrew vowel marks. */
+export const fold = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g, '')
+    .replace(/[ßæœøłđðħþıς]/g, (letter) => PLAIN[letter] ?? letter);
+
+/** A test that folded text holds every word of the query, in any order. */
+export function matcher(query: string): (folded: string) => boolean {
+  const words = fold(query).split(/\s+/).filter(Boolean);
+  return (folded) => words.every((word) => folded.includes(word));
+}

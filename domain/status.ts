@@ -1,0 +1,93 @@
+import { DUE_SOON_DAYS } from '@/config/limits';
+import type { Dataset } from './dataset';
+import { laterOf, plusDays, plusMonths, type Day } from './dates';
+import { currentFinding } from './findings';
+import type { Device, Records } from './records';
+
+export const ITEM_KINDS = ['finding', 'document', 'device', 'qualification'] as const;
+export type ItemKind = (typeof ITEM_KINDS)[number];
+
+/** `later` also covers items without a date; only findings can be `done`. */
+export type Urgency = 'overdue' | 'upcoming' | 'later' | 'done';
+
+/** Anything that can fall due. A finding's record is in its current state. */
+export type Item = {
+  [K in ItemKind]: { kind: K; record: Records[K]; due: Day | null; urgency: Urgency };
+}[ItemKind];
+
+export const COUNTS = ['overdue', 'upcoming', 'open'] as const;
+export type CountName = (typeof COUNTS)[number];
+export type Counts = Record<CountName, number>;
+
+export interface ClientStatus {
+  items: readonly Item[];
+  counts: Counts;
+}
+
+const reviews = new Map<string, Day>();
+
+export function nextReview({ lastReview, cycleMonths }: Pick<Device, 'lastReview' | 'cycleMonths'>): Day {
+  const key = lastReview + cycleMonths;
+  let next = reviews.get(key);
+  if (!next) reviews.set(key, (next = plusMonths(lastReview, cycleMonths)));
+  return next;
+}
+
+let horizon = { today: '', soon: '', deviceSoon: '' };
+
+/** Due today is upcoming. A device's cycle is in months, so it also is upcoming a calendar month ahead. */
+export function urgencyOf(kind: ItemKind, due: Day | null | undefined, today: Day): Urgency {
+  if (!due) return 'later';
+  if (due < today) return 'overdue';
+  if (horizon.today !== today) {
+    const soon = plusDays(today, DUE_SOON_DAYS);
+    horizon = { today, soon, deviceSoon: laterOf(soon, plusMonths(today, 1)) };
+  }
+  return due <= (kind === 'device' ? horizon.deviceSoon : horizon.soon) ? 'upcoming' : 'later';
+}
+
+/** Whether the item is one of those behind a count. */
+export const countsAs = (item: Item, count: CountName): boolean =>
+  count === 'open' ? item.kind === 'finding' && item.urgency !== 'done' : item.urgency === count;
+
+/** The key, under `status`, of the word on an item's badge. */
+export function statusName(item: Item): CountName | 'done' | 'expired' | 'dueSoon' | 'valid' {
+  if (item.kind === 'finding') return item.urgency === 'later' ? 'open' : item.urgency;
+  return item.urgency === 'overdue' ? 'expired' : item.urgency === 'upcoming' ? 'dueSoon' : 'valid';
+}
+
+/**
+ * A client's items and three counts, for the panel, the badges and the compliance PDF. The result keeps
+ * its identity until one of this client's items or the day changes.
+ */
+export function clientStatus(data: Dataset, clientId: string, today: Day): ClientStatus {
+  const findings = data.where('finding', 'clientId', clientId);
+  const followUps = data.where('followUp', 'clientId', clientId);
+  const documents = data.where('document', 'clientId', clientId);
+  const devices = data.where('device', 'clientId', clientId);
+  const qualifications = data.where('qualification', 'clientId', clientId);
+
+  return data.memo(
+    `status/${clientId}`,
+    [today, findings, followUps, documents, devices, qualifications],
+    () => {
+      const items: Item[] = [];
+      const counts = { overdue: 0, upcoming: 0, open: 0 };
+      const add = <K extends ItemKind>(kind: K, record: Records[K], due?: Day | null, done = false): void => {
+        const urgency = done ? 'done' : urgencyOf(kind, due, today);
+        const item = { kind, record, due: due ?? null, urgency } as Item;
+        items.push(item);
+        for (const count of COUNTS) if (countsAs(item, count)) counts[count]++;
+      };
+      for (const stored of findings) {
+        const finding = followUps.length > 0 ? currentFinding(data, stored) : stored;
+        add('finding', finding, finding.deadline, finding.status === 'done');
+      }
+      for (const document of documents) add('document', document, document.expiresOn);
+      for (const device of devices) add('device', device, nextReview(device));
+      for (const qualification of qualifications)
+        add('qualification', qualification, qualification.expiresOn);
+      return { items, counts };
+    },
+  );
+}
