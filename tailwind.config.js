@@ -31,7 +31,11 @@ const page = {
   'html[dir=rtl]': { '--start': 'right' },
   '.bg-brand > *': { '--ring': colors.card },
   ':focus-visible': { outline: '2px solid var(--ring)', outlineOffset: '2px' },
-  ':is(input, textarea, select, [role=tab], [role=row], .ring-inside):focus-visible': { outlineOffset: '-2px' },
+  ':is(input, textarea, select, [role=tab], [role=row], .ring-inside):focus-visible': {
+    outlineOffset: '-2px',
+  },
+  // The web drawer orders itself for a left-to-right page; this keeps it at the start of any page.
+  'div:has(> #menu)': { order: '-1' },
 };
 
 /** @type {import('tailwindcss').Config} */

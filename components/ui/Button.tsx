@@ -73,7 +73,12 @@ export function IconButton(props: Shared & { icon: LucideIcon; color?: string })
       onPress={() => onPress()}
       className={`h-11 w-11 items-center justify-center rounded-lg border ${box} ${disabled ? 'opacity-40' : ''} ${className}`}
     >
-      <Icon icon={icon} size={20} color={color ?? (variant === 'ghost' ? colors.ink.soft : ink)} mirror={mirror} />
+      <Icon
+        icon={icon}
+        size={20}
+        color={color ?? (variant === 'ghost' ? colors.ink.soft : ink)}
+        mirror={mirror}
+      />
     </Pressable>
   );
 }

@@ -31,7 +31,12 @@ export function DateField({ shortcuts, ...props }: DateFieldProps): ReactElement
       {shortcuts && !props.disabled && (
         <View className="flex-row flex-wrap gap-2 pt-0.5">
           {shortcuts.map(({ label, value }) => (
-            <Chip key={label} label={label} selected={value === props.value} onPress={() => onChange(value)} />
+            <Chip
+              key={label}
+              label={label}
+              selected={value === props.value}
+              onPress={() => onChange(value)}
+            />
           ))}
         </View>
       )}

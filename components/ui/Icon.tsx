@@ -27,7 +27,15 @@ export function Icon({ icon: Glyph, size = 18, color = colors.ink.soft, mirror }
 const brand = { text: colors.brand.DEFAULT, fill: colors.brand.tint, border: colors.brand.edge };
 
 /** An icon on a tinted square, in the brand's colour or a tone. */
-export function IconTile({ icon, tone, large }: { icon: LucideIcon; tone?: Tone; large?: boolean }): ReactElement {
+export function IconTile({
+  icon,
+  tone,
+  large,
+}: {
+  icon: LucideIcon;
+  tone?: Tone;
+  large?: boolean;
+}): ReactElement {
   const { text, fill, border } = tone ? tones[tone] : brand;
   return (
     <View

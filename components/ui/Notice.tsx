@@ -8,7 +8,13 @@ import { tones, type Tone } from '@/config/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const icons = { overdue: TriangleAlert, upcoming: TriangleAlert, valid: CircleCheck, open: Info, neutral: Info };
+const icons = {
+  overdue: TriangleAlert,
+  upcoming: TriangleAlert,
+  valid: CircleCheck,
+  open: Info,
+  neutral: Info,
+};
 
 interface Props {
   message: string;

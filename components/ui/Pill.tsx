@@ -23,7 +23,15 @@ const WRAP = 'max-w-full shrink flex-row items-center';
 const PILL = 'shrink flex-row items-center gap-1 rounded-full border px-2.5 py-1';
 
 /** A status in words, colour and an icon (the tone's own unless given). */
-export function StatusPill({ label, tone, icon }: { label: string; tone: Tone; icon?: LucideIcon }): ReactElement {
+export function StatusPill({
+  label,
+  tone,
+  icon,
+}: {
+  label: string;
+  tone: Tone;
+  icon?: LucideIcon;
+}): ReactElement {
   const { text, fill, border } = tones[tone];
   return (
     <View className={WRAP}>

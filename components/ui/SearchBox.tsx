@@ -35,7 +35,12 @@ export function SearchBox({ label, className = '', ...input }: Props): ReactElem
         <Icon icon={Search} color={colors.ink.muted} />
       </View>
       {!!input.value && (
-        <IconButton label={t('ui.clear')} icon={X} className="absolute end-0" onPress={() => input.onChangeText('')} />
+        <IconButton
+          label={t('ui.clear')}
+          icon={X}
+          className="absolute end-0"
+          onPress={() => input.onChangeText('')}
+        />
       )}
     </View>
   );

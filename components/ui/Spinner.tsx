@@ -9,7 +9,11 @@ export function Spinner({ label }: { label?: string }): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="grow items-center justify-center gap-3 p-6">
-      <ActivityIndicator aria-label={label ?? t('common.loading')} size="large" color={colors.brand.DEFAULT} />
+      <ActivityIndicator
+        aria-label={label ?? t('common.loading')}
+        size="large"
+        color={colors.brand.DEFAULT}
+      />
       {!!label && <Text variant="soft">{label}</Text>}
     </View>
   );

@@ -35,7 +35,11 @@ export function Steps({ steps, current }: Props): ReactElement {
               )}
             </View>
             {(active || !crowded) && (
-              <Text variant={active ? 'strong' : 'soft'} numberOfLines={1} className={`shrink ${active ? 'text-brand' : ''}`}>
+              <Text
+                variant={active ? 'strong' : 'soft'}
+                numberOfLines={1}
+                className={`shrink ${active ? 'text-brand' : ''}`}
+              >
                 {label}
               </Text>
             )}
@@ -49,9 +53,16 @@ export function Steps({ steps, current }: Props): ReactElement {
             aria-current={active ? 'step' : undefined}
             className={`shrink flex-row items-center ${index > 0 ? 'grow' : ''}`}
           >
-            {index > 0 && <View className={`mx-1 h-0.5 min-w-2 grow ${index <= current ? 'bg-brand' : 'bg-hairline'}`} />}
+            {index > 0 && (
+              <View className={`mx-1 h-0.5 min-w-2 grow ${index <= current ? 'bg-brand' : 'bg-hairline'}`} />
+            )}
             {onPress && !active ? (
-              <Pressable role="button" aria-label={name} onPress={onPress} className={`${box} hover:bg-brand-tint active:bg-brand-edge`}>
+              <Pressable
+                role="button"
+                aria-label={name}
+                onPress={onPress}
+                className={`${box} hover:bg-brand-tint active:bg-brand-edge`}
+              >
                 {content}
               </Pressable>
             ) : (

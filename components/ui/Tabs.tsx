@@ -32,7 +32,11 @@ export function Tabs<Value extends string>({ label, options, value, onChange }: 
                 className={`min-h-12 flex-row items-center gap-2 rounded-t-lg border-b-2 px-3 hover:bg-brand-tint active:bg-brand-edge md:px-4 ${selected ? 'border-brand' : 'border-transparent'}`}
               >
                 {option.icon && (
-                  <Icon icon={option.icon} size={16} color={selected ? colors.brand.DEFAULT : colors.ink.soft} />
+                  <Icon
+                    icon={option.icon}
+                    size={16}
+                    color={selected ? colors.brand.DEFAULT : colors.ink.soft}
+                  />
                 )}
                 <Text variant="strong" className={selected ? 'text-brand' : 'text-ink-soft'}>
                   {option.label}

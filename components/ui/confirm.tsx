@@ -34,8 +34,18 @@ export function Question(): ReactElement | null {
   const { title, message, action, danger, answer } = asked;
   const footer = (
     <>
-      <Button label={t('common.cancel')} variant="secondary" className="grow md:grow-0" onPress={() => answer(false)} />
-      <Button label={action} variant={danger ? 'danger' : 'primary'} className="grow md:grow-0" onPress={() => answer(true)} />
+      <Button
+        label={t('common.cancel')}
+        variant="secondary"
+        className="grow md:grow-0"
+        onPress={() => answer(false)}
+      />
+      <Button
+        label={action}
+        variant={danger ? 'danger' : 'primary'}
+        className="grow md:grow-0"
+        onPress={() => answer(true)}
+      />
     </>
   );
   return (

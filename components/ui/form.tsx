@@ -32,7 +32,16 @@ export function FormText<Values extends FieldValues, Output>({
   ...props
 }: Bound<TextFieldProps, Values, Output>): ReactElement {
   const { ref, value, error, onChange, onBlur } = useBinding({ control, name });
-  return <TextField ref={ref} value={String(value ?? '')} error={error} onChangeText={onChange} onBlur={onBlur} {...props} />;
+  return (
+    <TextField
+      ref={ref}
+      value={String(value ?? '')}
+      error={error}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      {...props}
+    />
+  );
 }
 
 /** `DateField` in a form. Half a date becomes an empty string, which no date rule accepts. */
@@ -42,7 +51,15 @@ export function FormDate<Values extends FieldValues, Output>({
   ...props
 }: Bound<DateFieldProps, Values, Output>): ReactElement {
   const { value, error, onChange } = useBinding({ control, name });
-  return <DateField value={value ?? null} error={error} onChange={onChange} onInvalid={() => onChange('')} {...props} />;
+  return (
+    <DateField
+      value={value ?? null}
+      error={error}
+      onChange={onChange}
+      onInvalid={() => onChange('')}
+      {...props}
+    />
+  );
 }
 
 /** `Select` in a form. */

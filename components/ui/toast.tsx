@@ -28,9 +28,15 @@ const useToasts = create<Toast[]>(() => []);
 const dismiss = (gone: Toast) => useToasts.setState((all) => all.filter((other) => other !== gone), true);
 
 /** Shows a passing message: success by default, `tone: 'overdue'` for an error. It replaces one with the same text. */
-export function toast(message: string, { tone = 'valid', action }: Partial<Omit<Toast, 'message'>> = {}): void {
+export function toast(
+  message: string,
+  { tone = 'valid', action }: Partial<Omit<Toast, 'message'>> = {},
+): void {
   const added = { message, tone, action };
-  useToasts.setState((all) => [...all.filter((other) => other.message !== message), added].slice(-SHOWN), true);
+  useToasts.setState(
+    (all) => [...all.filter((other) => other.message !== message), added].slice(-SHOWN),
+    true,
+  );
   AccessibilityInfo.announceForAccessibility(message);
 }
 

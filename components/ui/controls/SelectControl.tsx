@@ -15,7 +15,9 @@ export function SelectControl<Value extends string>(props: SelectControlProps<Va
         prompt={label}
         enabled={!disabled}
         selectedValue={value ?? ''}
-        onValueChange={(chosen) => chosen !== value && options.some((o) => o.value === chosen) && onChange(chosen as Value)}
+        onValueChange={(chosen) =>
+          chosen !== value && options.some((o) => o.value === chosen) && onChange(chosen as Value)
+        }
         dropdownIconColor={colors.ink.soft}
         style={{ color: colors.ink.DEFAULT }}
       >

@@ -1,0 +1,81 @@
+import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
+import { router, usePathname } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { activeHref, menu } from '@/config/menu';
+import { colors } from '@/config/theme';
+import { useWidth } from '@/hooks/useWidth';
+import { Logo } from './Logo';
+
+interface RowProps {
+  label: string;
+  icon: LucideIcon;
+  role?: 'link' | 'button';
+  active?: boolean;
+  onPress: () => void;
+}
+
+function Row({ label, icon, role = 'link', active, onPress }: RowProps): ReactElement {
+  return (
+    <Pressable
+      role={role}
+      aria-current={active ? 'page' : undefined}
+      onPress={onPress}
+      className={`ring-inside min-h-12 flex-row items-center gap-3 overflow-hidden rounded-lg pe-3 active:bg-brand-edge ${active ? 'bg-brand-tint' : 'hover:bg-page'}`}
+    >
+      <View className={`w-1 self-stretch ${active ? 'bg-brand' : ''}`} />
+      <Icon icon={icon} size={20} color={active ? colors.brand.DEFAULT : colors.ink.soft} />
+      <Text className={`flex-1 py-2 ${active ? 'font-semibold text-brand' : 'font-medium text-ink-soft'}`}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+/** The drawer's content. */
+export function Menu({ navigation }: Pick<DrawerContentComponentProps, 'navigation'>): ReactElement {
+  const { t } = useTranslation();
+  const path = usePathname();
+  const insets = useSafeAreaInsets();
+  const { wide } = useWidth();
+  const shown = useDrawerStatus() === 'open' || wide;
+  const open = (href: string) => {
+    navigation.closeDrawer();
+    if (href !== path) router.navigate(href);
+  };
+  return (
+    <View
+      id="menu"
+      role="navigation"
+      aria-label={t('menu.open')}
+      className={`flex-1 web:transition-[visibility] web:duration-300 ${shown ? '' : 'web:invisible'}`}
+    >
+      <View className="bg-brand" style={{ paddingTop: insets.top }}>
+        <View className="h-14 justify-center px-4 md:h-16">
+          <Logo />
+        </View>
+      </View>
+      <View className="flex-1 flex-row">
+        <View className="flex-1">
+          <ScrollView contentContainerClassName="gap-1 p-3">
+            {menu.map(({ href, label, icon }) => (
+              <Row
+                key={href}
+                label={t(label)}
+                icon={icon}
+                active={href === activeHref(path)}
+                onPress={() => open(href)}
+              />
+            ))}
+          </ScrollView>
+        </View>
+        <View className="w-px bg-hairline" />
+      </View>
+    </View>
+  );
+}
