@@ -1,0 +1,26 @@
+const LINE_BREAKS = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
+/** Controls, halves of surrogate pairs, non-characters, and the marks that would reorder neighbouring text. */
+const UNPRINTABLE = /[^\P{Cc}\n]|[\p{Cs}\u202A-\u202E\u2066-\u2069\uFDD0-\uFDEF\uFEFF\uFFFE\uFFFF]/gu;
+
+/** Users' text as a document can hold it: one kind of line break and no control characters. */
+export const printable = (text: string): string =>
+  text.replace(LINE_BREAKS, '\n').replace(/\t/g, ' ').replace(UNPRINTABLE, '').normalize('NFC').trim();
+
+/** On one line, and cut to `length` characters with an ellipsis. */
+export function excerpt(text: string, length: number): string {
+  const characters = [...printable(text).replace(/\s+/g, ' ')];
+  if (characters.length <= length) return characters.join('');
+  return `${characters
+    .slice(0, length - 1)
+    .join('')
+    .trimEnd()}…`;
+}
+
+/** Whether the first letter is Hebrew or Arabic; undefined for a text without letters. */
+export function startsRightToLeft(text: string): boolean | undefined {
+  const letter = /\p{L}/u.exec(text)?.[0];
+  return letter === undefined ? undefined : /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFF]/.test(letter);
+}
+
+/** In groups of eight, to be read aloud or compared by eye. */
+export const spacedFingerprint = (fingerprint: string): string => fingerprint.replace(/.{8}(?!$)/g, '$& ');
