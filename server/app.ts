@@ -13,13 +13,23 @@ import { sendError } from './errors';
 import { exportRoutes } from './export/routes';
 import { meRoutes } from './me/routes';
 import { mediaRoutes } from './media/routes';
+import { purgeJob } from './purge/purge';
 import { reminderRoutes } from './reminders/routes';
 import { syncRoutes } from './sync/routes';
 import { teamRoutes } from './team/routes';
 import { securityHeaders } from './web/headers';
 import { serveSite } from './web/site';
 
-const resources = [authRoutes, meRoutes, teamRoutes, syncRoutes, mediaRoutes, reminderRoutes, exportRoutes];
+const resources = [
+  authRoutes,
+  meRoutes,
+  teamRoutes,
+  syncRoutes,
+  mediaRoutes,
+  reminderRoutes,
+  exportRoutes,
+  purgeJob,
+];
 
 const api: Routes = async (app, deps) => {
   await app.register(rateLimit, { global: false });
