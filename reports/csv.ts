@@ -1,0 +1,40 @@
+import type { TFunction } from 'i18next';
+import Papa from 'papaparse';
+import type { Dataset } from '@/domain/dataset';
+import { statusName, type Item } from '@/domain/status';
+import { factsOf } from './itemFacts';
+
+/** Without it Excel reads the file in the system's legacy code page. */
+const BYTE_ORDER_MARK = '\uFEFF';
+/** The library's own pattern misses a formula that goes on over a line break, and the full-width signs. */
+const FORMULA = /^[=+\-@＝＋－＠]/;
+
+const COLUMNS = [
+  'client',
+  'kind',
+  'description',
+  'status',
+  'due',
+  'risk',
+  'responsible',
+  'location',
+  'action',
+] as const;
+
+/** One row per item. Excel expects semicolons between cells wherever numbers have a decimal comma. */
+export function csvOf(data: Dataset, items: readonly Item[], t: TFunction, decimalComma: boolean): string {
+  const rows = items.map((item) => {
+    const facts = factsOf(data, item);
+    const cells = {
+      ...facts,
+      kind: t(`kind.${item.kind}`),
+      description: facts.title,
+      status: t(`status.${statusName(item)}`),
+      due: item.due ?? '',
+    };
+    return COLUMNS.map((column) => cells[column]);
+  });
+  const headings = COLUMNS.map((column) => t(`fields.${column}`));
+  const options = { delimiter: decimalComma ? ';' : ',', quotes: true, escapeFormulae: FORMULA };
+  return `${BYTE_ORDER_MARK}${Papa.unparse([headings, ...rows], options)}\r\n`;
+}

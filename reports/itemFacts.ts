@@ -1,0 +1,26 @@
+import type { Dataset } from '@/domain/dataset';
+import type { Expiring } from '@/domain/reminders/job';
+import type { Item } from '@/domain/status';
+import { printable } from './text';
+
+export type ItemFacts = Record<'title' | 'client' | 'risk' | 'responsible' | 'location' | 'action', string>;
+
+/** With the serial number or the holder, which tell it from others of its name. */
+export function expiringTitle({ kind, record }: Expiring): string {
+  if (kind === 'document') return record.title;
+  if (kind === 'qualification') return `${record.title} (${record.staffName})`;
+  return record.serial.trim() ? `${record.name} (${record.serial})` : record.name;
+}
+
+/** What calendars and spreadsheets say about an item. A fact that it lacks is empty. */
+export function factsOf(data: Dataset, item: Item): ItemFacts {
+  const finding = item.kind === 'finding' ? item.record : undefined;
+  return {
+    title: printable(item.kind === 'finding' ? item.record.description : expiringTitle(item)),
+    client: printable(data.get('client', item.record.clientId)?.name ?? ''),
+    risk: printable(data.get('riskLevel', finding?.riskLevelId)?.label ?? ''),
+    responsible: printable(finding?.responsible ?? ''),
+    location: printable(finding?.location ?? ''),
+    action: printable(finding?.action ?? ''),
+  };
+}
