@@ -1,0 +1,171 @@
+import { mixed, string, type AnyObjectSchema } from 'yup';
+import { changedFields, type Command, type Fields } from './commands/edits';
+import { save, saveWithFile, type StoredFile } from './commands/records';
+import { saveRiskLevel } from './commands/riskLevels';
+import type { Dataset } from './dataset';
+import type { Day } from './dates';
+import { cleanEmail, email, text } from './fields';
+import { splitTags } from './library';
+import { isSame } from './merge';
+import { schemas, type Client, type Entity, type Marker, type Records } from './records';
+
+/** How one kind of record is edited: what its form holds as typed, and what that means for the record. */
+export interface RecordForm<E extends Entity, Values> {
+  entity: E;
+  schema: AnyObjectSchema;
+  blank: Values;
+  valuesOf(record: Records[E], data: Dataset): Values;
+  fieldsOf(values: Values): Fields<E>;
+  /** `file` is undefined unless it was picked or removed. */
+  save(id: string, fields: Fields<E>, file: StoredFile | null | undefined): Command;
+}
+
+/**
+ * Stores what differs between `before` and `after`, so that a teammate's change to another field stays.
+ * A record that is new, or was deleted under the open form, is stored whole.
+ */
+export const submitForm =
+  <E extends Entity, Values extends object>(
+    form: RecordForm<E, Values>,
+    { id, clientId }: { id: string; clientId?: string },
+    before: Values,
+    after: Values,
+  ): Command =>
+  (data, context) => {
+    const fields = form.fieldsOf(after);
+    const [was, file] = [before, after].map((values: { file?: StoredFile | null }) => values.file);
+    const command = data.get(form.entity, id)
+      ? form.save(id, changedFields(form.fieldsOf(before), fields), isSame(was, file) ? undefined : file)
+      : form.save(id, { ...fields, ...(clientId && { clientId }) }, file);
+    return command(data, context);
+  };
+
+function fileOf(data: Dataset, photoId: string | null | undefined): StoredFile | null {
+  const photo = data.get('photo', photoId);
+  if (!photo) return null;
+  const { remoteKey, printKey, fileName, mimeType, width, height } = photo;
+  return { remoteKey, printKey, fileName, mimeType, width, height };
+}
+
+export const clientForm: RecordForm<
+  'client',
+  { name: string; contactEmail: string; note: string; reminderTo: Client['reminderTo'] }
+> = {
+  entity: 'client',
+  schema: schemas.client.pick(['name', 'note', 'reminderTo']).shape({ contactEmail: email() }),
+  blank: { name: '', contactEmail: '', note: '', reminderTo: 'self' },
+  valuesOf: ({ name, contactEmail, note, reminderTo }) => ({
+    name,
+    contactEmail: contactEmail ?? '',
+    note,
+    reminderTo,
+  }),
+  fieldsOf: ({ name, contactEmail, note, reminderTo }) => ({
+    name: name.trim(),
+    contactEmail: cleanEmail(contactEmail) || null,
+    note: note.trim(),
+    reminderTo,
+  }),
+  save: (id, fields) => save('client', id, fields),
+};
+
+export const documentForm: RecordForm<
+  'document',
+  { title: string; expiresOn: Day | null; file: StoredFile | null }
+> = {
+  entity: 'document',
+  schema: schemas.document.pick(['title', 'expiresOn']),
+  blank: { title: '', expiresOn: null, file: null },
+  valuesOf: ({ title, expiresOn = null, fileId }, data) => ({ title, expiresOn, file: fileOf(data, fileId) }),
+  fieldsOf: ({ title, expiresOn }) => ({ title: title.trim(), expiresOn }),
+  save: (id, fields, file) =>
+    file === undefined ? save('document', id, fields) : saveWithFile('document', id, fields, file),
+};
+
+export const deviceForm: RecordForm<
+  'device',
+  { name: string; serial: string; lastReview: Day | null; cycleMonths: string }
+> = {
+  entity: 'device',
+  schema: schemas.device.pick(['name', 'serial', 'lastReview', 'cycleMonths']),
+  blank: { name: '', serial: '', lastReview: null, cycleMonths: '12' },
+  valuesOf: ({ name, serial, lastReview, cycleMonths }) => ({
+    name,
+    serial,
+    lastReview,
+    cycleMonths: String(cycleMonths),
+  }),
+  fieldsOf: ({ name, serial, lastReview, cycleMonths }) => ({
+    name: name.trim(),
+    serial: serial.trim(),
+    lastReview: lastReview ?? undefined,
+    cycleMonths: Number(cycleMonths),
+  }),
+  save: (id, fields) => save('device', id, fields),
+};
+
+export const qualificationForm: RecordForm<
+  'qualification',
+  { staffName: string; title: string; expiresOn: Day | null }
+> = {
+  entity: 'qualification',
+  schema: schemas.qualification.pick(['staffName', 'title', 'expiresOn']),
+  blank: { staffName: '', title: '', expiresOn: null },
+  valuesOf: ({ staffName, title, expiresOn }) => ({ staffName, title, expiresOn }),
+  fieldsOf: ({ staffName, title, expiresOn }) => ({
+    staffName: staffName.trim(),
+    title: title.trim(),
+    expiresOn: expiresOn ?? undefined,
+  }),
+  save: (id, fields) => save('qualification', id, fields),
+};
+
+export const planForm: RecordForm<'plan', { title: string; markers: Marker[]; file: StoredFile | null }> = {
+  entity: 'plan',
+  schema: schemas.plan.pick(['title', 'markers']).shape({ file: mixed().required('required') }),
+  blank: { title: '', markers: [], file: null },
+  valuesOf: ({ title, markers, photoId }, data) => ({ title, markers, file: fileOf(data, photoId) }),
+  fieldsOf: ({ title, markers }) => ({ title: title.trim(), markers }),
+  save: (id, fields, file) => (file ? saveWithFile('plan', id, fields, file) : save('plan', id, fields)),
+};
+
+export const templateForm: RecordForm<
+  'findingTemplate',
+  { text: string; riskLevelId: string; location: string; action: string; tags: string }
+> = {
+  entity: 'findingTemplate',
+  schema: schemas.findingTemplate.pick(['text', 'location', 'action']).shape({ tags: text() }),
+  blank: { text: '', riskLevelId: '', location: '', action: '', tags: '' },
+  valuesOf: ({ text, riskLevelId, location = '', action = '', tags }) => ({
+    text,
+    riskLevelId: riskLevelId ?? '',
+    location,
+    action,
+    tags: tags.join(', '),
+  }),
+  fieldsOf: ({ text, riskLevelId, location, action, tags }) => ({
+    text: text.trim(),
+    riskLevelId: riskLevelId || null,
+    location: location.trim(),
+    action: action.trim(),
+    tags: splitTags(tags),
+  }),
+  save: (id, fields) => save('findingTemplate', id, fields),
+};
+
+/** `#RRGGBB` from three or six hex digits, however they are spaced or capitalised. */
+export function cleanColor(typed: string): string | undefined {
+  const digits = /^#?((?:[0-9A-F]{3}){1,2})$/.exec(typed.trim().toUpperCase())?.[1];
+  return digits && `#${digits.length === 3 ? digits.replace(/./g, '$&$&') : digits}`;
+}
+
+export const riskLevelForm: RecordForm<'riskLevel', { label: string; color: string }> = {
+  entity: 'riskLevel',
+  schema: schemas.riskLevel
+    .pick(['label'])
+    .shape({ color: string().test('color', 'invalid', (typed = '') => !!cleanColor(typed)) }),
+  blank: { label: '', color: '#7E22CE' },
+  valuesOf: ({ label, color }) => ({ label, color }),
+  fieldsOf: ({ label, color }) => ({ label: label.trim(), color: cleanColor(color) }),
+  save: saveRiskLevel,
+};

@@ -1,0 +1,34 @@
+import { limits } from '@/config/limits';
+import { RuleError } from './errors';
+import type { Marker } from './records';
+
+/** A place on a plan, in fractions of the upright image from its top left corner, in every language. */
+export type Spot = Pick<Marker, 'x' | 'y'>;
+
+/** Four decimals are finer than a pixel of the stored image. */
+const fraction = (value: number): number => Math.round(Math.min(1, Math.max(0, value)) * 10_000) / 10_000;
+
+/** The nearest spot that is on the image. */
+export const onImage = ({ x, y }: Spot): Spot => ({ x: fraction(x), y: fraction(y) });
+
+const numbered = (markers: Omit<Marker, 'n'>[]): Marker[] =>
+  markers.map((marker, index) => ({ ...marker, n: index + 1 }));
+
+/** At the end, unless `index` names its place. */
+export function addMarker(
+  markers: readonly Marker[],
+  { note = '', ...spot }: Spot & { note?: string },
+  index = markers.length,
+): Marker[] {
+  if (markers.length >= limits.markersPerPlan) throw new RuleError('markerLimit');
+  return numbered([...markers.slice(0, index), { ...onImage(spot), note }, ...markers.slice(index)]);
+}
+
+export const changeMarker = (markers: readonly Marker[], index: number, change: Partial<Marker>): Marker[] =>
+  markers.map((marker, at) =>
+    at === index ? { ...marker, ...change, ...onImage({ ...marker, ...change }) } : marker,
+  );
+
+/** The markers after it move up, so that the numbers have no gap. */
+export const removeMarker = (markers: readonly Marker[], index: number): Marker[] =>
+  numbered(markers.filter((_, at) => at !== index));
