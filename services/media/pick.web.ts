@@ -1,0 +1,27 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { launchCameraAsync } from 'expo-image-picker';
+import type { ImageSource, PickedFile } from './picked';
+
+/** A desktop browser answers a call for the camera with its file dialog. */
+export const hasCamera = (): boolean => matchMedia('(pointer: coarse)').matches;
+
+const pickedFrom = (assets: { uri: string; file?: File }[] | null): PickedFile[] =>
+  (assets ?? []).flatMap(({ uri, file }) => {
+    URL.revokeObjectURL(uri);
+    if (!file) return [];
+    const read = async () => new Uint8Array(await file.arrayBuffer());
+    return { uri, name: file.name, mimeType: file.type || undefined, size: file.size, read };
+  });
+
+/** The gallery is the document picker: the image picker refuses a file without a type, as HEIC often is. */
+export async function pickImages(source: ImageSource, most: number): Promise<PickedFile[]> {
+  const { assets } = await (source === 'camera'
+    ? launchCameraAsync()
+    : getDocumentAsync({ type: ['image/*', '.heic', '.heif'], multiple: most > 1, base64: false }));
+  return pickedFrom(assets);
+}
+
+export const interruptedImages = async (): Promise<PickedFile[]> => [];
+
+export const pickFile = async (): Promise<PickedFile | undefined> =>
+  pickedFrom((await getDocumentAsync({ base64: false })).assets)[0];
