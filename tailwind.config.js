@@ -1,4 +1,4 @@
-const { colors, tones } = require('./config/theme');
+const { colors, tones, widths } = require('./config/theme');
 
 const web = (process.env.NATIVEWIND_OS ?? 'web') === 'web';
 
@@ -43,7 +43,13 @@ module.exports = {
   content: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  theme: { extend: { colors: { ...colors, ...tones }, maxWidth: { page: '1200px' } } },
+  theme: {
+    extend: {
+      colors: { ...colors, ...tones },
+      maxWidth: { page: `${widths.page}px` },
+      boxShadow: { card: '0 1px 2px rgb(15 23 42 / 0.05)', float: '0 8px 24px rgb(15 23 42 / 0.14)' },
+    },
+  },
   plugins: [
     ({ addBase, addComponents }) => {
       addComponents(typeScale);

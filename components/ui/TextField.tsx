@@ -5,7 +5,7 @@ import { Field, INPUT_TEXT, inputBox, type FieldProps } from './Field';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   ref?: Ref<TextInput>;
-  /** An icon button inside the field's end. */
+  /** An icon button after the field. */
   accessory?: ReactNode;
 }
 
@@ -14,17 +14,17 @@ export function TextField(props: TextFieldProps): ReactElement {
   const { label, hint, error, disabled, className, accessory, ...input } = props;
   return (
     <Field label={label} hint={hint} error={error} className={className}>
-      <View>
+      <View className="flex-row gap-1">
         <TextInput
           aria-label={label}
           aria-invalid={!!error}
           readOnly={disabled}
           placeholderTextColor={colors.ink.muted}
           textAlignVertical={input.multiline ? 'top' : 'center'}
-          className={`${INPUT_TEXT} ${inputBox(props)} py-2.5 ps-3 ${accessory ? 'pe-12' : 'pe-3'} ${input.multiline ? 'min-h-24 web:[field-sizing:content]' : ''}`}
+          className={`${INPUT_TEXT} ${inputBox(props)} min-w-0 flex-1 px-3 py-2.5 ${input.multiline ? 'min-h-24 web:[field-sizing:content]' : ''}`}
           {...input}
         />
-        {accessory && <View className="absolute end-0 top-0">{accessory}</View>}
+        {accessory}
       </View>
     </Field>
   );

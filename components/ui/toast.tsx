@@ -51,7 +51,7 @@ function Message({ shown }: { shown: Toast }): ReactElement {
   return (
     <View
       role={tone === 'overdue' ? 'alert' : 'status'}
-      className="pointer-events-auto flex-row items-center gap-3 overflow-hidden rounded-lg border web:shadow-lg"
+      className="pointer-events-auto flex-row items-center gap-3 overflow-hidden rounded-lg border web:shadow-float"
       style={{ backgroundColor: fill, borderColor: border }}
     >
       <View className="w-1 self-stretch" style={{ backgroundColor: text }} />
