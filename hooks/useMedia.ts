@@ -1,0 +1,37 @@
+import { useEffect, useState } from 'react';
+import type { Photo } from '@/domain/records';
+import { mediaOf } from '@/domain/references';
+import { fileUri } from '@/services/media/files';
+import { useArrivals, useConnection } from '@/services/sync';
+import { hasFailed } from '@/services/sync/uploads';
+import { useReplica } from './useReplica';
+
+/** An address that shows the file, once it is on this device. A missing file is downloaded. */
+export function useFileUri(key: string | null | undefined): string | undefined {
+  const [found, setFound] = useState<{ key: string; uri: string }>();
+  const uri = found?.key === key ? found?.uri : undefined;
+  const missing = Boolean(key) && !uri;
+  const arrivals = useArrivals((count) => (missing ? count : 0));
+  const syncedAt = useConnection(({ lastSyncedAt }) => (missing ? lastSyncedAt : undefined));
+
+  useEffect(() => {
+    if (!key || !missing) return;
+    let wanted = true;
+    fileUri(key).then(
+      (address) => wanted && address && setFound({ key, uri: address }),
+      () => undefined,
+    );
+    return () => void (wanted = false);
+  }, [key, missing, arrivals, syncedAt]);
+  return uri;
+}
+
+/** Local to this device: another device's photo counts as uploaded. */
+export function useUploadState(photo: Photo): 'pending' | 'uploaded' | 'failed' {
+  return useReplica(({ tables }) => {
+    const uploads = mediaOf({ entity: 'photo', record: photo }).flatMap(
+      (key) => tables.upload.get(key) ?? [],
+    );
+    return uploads.some(hasFailed) ? 'failed' : uploads.length > 0 ? 'pending' : 'uploaded';
+  });
+}

@@ -1,0 +1,91 @@
+import type { Member, Profile, SignedIn, Team, User } from '@/domain/account';
+import { cleanEmail } from '@/domain/fields';
+import { ApiError, connectTo } from '../api';
+import { workspace } from '../store/workspace';
+import { host } from './host';
+import { callServer, disconnect, enter, remember, updateAccount, useSession } from './session';
+
+export { callServer, startSession, useSession } from './session';
+
+export const { asksForServer } = host;
+
+/** The address last used, else the configured one. Empty on web, which calls its own origin. */
+export const knownServer = (): string => useSession.getState().account?.server ?? host.defaultServer;
+
+/** An address as people type it: `Example.com/` is `https://example.com`. */
+function serverAddress(typed: string): string {
+  const address = typed.trim().replace(/\/+$/, '');
+  return !address || /^https?:\/\//i.test(address) ? address : `https://${address}`;
+}
+
+const post = <T>(server: string, url: string, data: object): Promise<T> =>
+  connectTo(serverAddress(server))<T>({ method: 'POST', url, data });
+
+async function admit(server: string, url: string, body: object): Promise<void> {
+  const { token, user } = await post<SignedIn>(server, url, body);
+  if (!token) throw new ApiError('Not a server of this app');
+  const account = { user, server: serverAddress(server), mailDelivered: true };
+  // In this order, an interruption never leaves one account's token beside another's data.
+  await host.writeToken(null);
+  await remember(account);
+  await host.writeToken(token);
+  await enter(account, token);
+}
+
+export async function signIn(
+  credentials: { email: string; password: string },
+  server = knownServer(),
+): Promise<void> {
+  try {
+    await admit(server, '/auth/login', credentials);
+  } catch (error) {
+    const { account } = useSession.getState();
+    const removed = error instanceof ApiError && error.code === 'removed';
+    if (!removed || account?.user.email !== cleanEmail(credentials.email)) throw error;
+    await remember({ ...account, removed });
+    await enter({ ...account, removed }, null);
+  }
+}
+
+export const signUp = (
+  details: { email: string; password: string; inviteCode?: string } & Partial<Profile>,
+  server = knownServer(),
+): Promise<void> =>
+  admit(server, '/auth/signup', { timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone, ...details });
+
+export const requestPasswordReset = (
+  email: string,
+  language: string,
+  server = knownServer(),
+): Promise<{ mailDelivered: boolean }> => post(server, '/auth/reset', { email, language });
+
+export const confirmPasswordReset = (token: string, password: string): Promise<unknown> =>
+  post(knownServer(), '/auth/reset/confirm', { token, password });
+
+/** Works offline. The account's data stays on the device for its return, unless `removeData` is set. */
+export async function signOut({ removeData }: { removeData: boolean }): Promise<void> {
+  const { replica, files } = workspace();
+  const revoking = callServer({ method: 'POST', url: '/auth/logout' });
+  void revoking.catch(() => undefined);
+  disconnect();
+  await host.writeToken(null);
+  useSession.setState({ phase: 'signedOut', refused: false });
+  if (!removeData) return;
+  await replica.shelf.exclusive('write', () => Promise.all([replica.shelf.destroy(), files.destroy()]));
+  await remember(undefined);
+}
+
+export async function saveProfile(profile: Partial<Profile>): Promise<void> {
+  await updateAccount(await callServer<{ user: User }>({ method: 'PATCH', url: '/me', data: profile }));
+}
+
+export const loadTeam = (): Promise<{ team: Team; members: Member[] }> => callServer({ url: '/team' });
+
+export const regenerateInviteCode = (): Promise<{ team: Team }> =>
+  callServer({ method: 'POST', url: '/team/invite-code' });
+
+export const switchOffInviteCode = (): Promise<{ team: Team }> =>
+  callServer({ method: 'DELETE', url: '/team/invite-code' });
+
+export const removeMember = (id: string): Promise<unknown> =>
+  callServer({ method: 'DELETE', url: `/team/members/${id}` });

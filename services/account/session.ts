@@ -1,0 +1,133 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { AxiosRequestConfig } from 'axios';
+import { create } from 'zustand';
+import type { Me, User } from '@/domain/account';
+import { isSame } from '@/domain/merge';
+import { ApiError, connectTo, type Call } from '../api';
+import { openFileStore } from '../media/fileStore';
+import { newId } from '../store';
+import { Replica, storageError } from '../store/replica';
+import { openShelf } from '../store/shelf';
+import { useWorkspace, workspace } from '../store/workspace';
+import { followSubscription, localSubscription } from '../subscription';
+import { afterEachSync, startSync, stopSync } from '../sync';
+import { host } from './host';
+
+const LAST_ACCOUNT = 'lastAccount';
+const PROFILE_MAX_AGE = 60_000;
+
+/** The account that last used this device. It is signed in while there is a token. */
+export interface LastAccount extends Me {
+  server: string;
+  removed?: boolean;
+}
+
+export interface Session {
+  /** In `removed` the data is open for a last export, but nothing syncs. */
+  phase: 'starting' | 'unsupported' | 'failed' | 'signedOut' | 'signedIn' | 'removed';
+  account?: LastAccount;
+  /** The server ended the sign-in. */
+  refused?: boolean;
+  /** Why starting failed. */
+  error?: unknown;
+}
+
+export const useSession = create<Session>(() => ({ phase: 'starting' }));
+
+let call: Call | undefined;
+let profileCheckedAt = 0;
+
+/** A call as the signed-in user. A 401 signs the user out and keeps their data. */
+export const callServer = <T>(request: AxiosRequestConfig): Promise<T> =>
+  call ? call<T>(request) : Promise.reject(new ApiError('Not signed in', 401));
+
+export async function remember(account: LastAccount | undefined): Promise<void> {
+  if (account) await AsyncStorage.setItem(LAST_ACCOUNT, JSON.stringify(account));
+  else await AsyncStorage.removeItem(LAST_ACCOUNT);
+  useSession.setState({ account });
+}
+
+export async function updateAccount(news: Partial<Me> & { user: User }): Promise<void> {
+  const { account } = useSession.getState();
+  if (account?.user.id !== news.user.id || isSame(account, { ...account, ...news })) return;
+  useWorkspace.setState({ user: news.user });
+  await remember({ ...account, ...news });
+}
+
+afterEachSync(async () => {
+  if (Date.now() - profileCheckedAt < PROFILE_MAX_AGE) return;
+  profileCheckedAt = Date.now();
+  await updateAccount(await callServer<Me>({ url: '/me' }));
+});
+
+export function disconnect(): void {
+  stopSync();
+  call = undefined;
+}
+
+async function onRefused(token: string, removed: boolean): Promise<void> {
+  disconnect();
+  const { account } = useSession.getState();
+  if (removed && account) await remember({ ...account, removed });
+  useSession.setState({ phase: removed ? 'removed' : 'signedOut', refused: true });
+  if ((await host.readToken()) === token) await host.writeToken(null);
+}
+
+/** Opens the account's data and, given a token, starts syncing it. */
+export async function enter(account: LastAccount, token: string | null): Promise<void> {
+  const { user } = account;
+  disconnect();
+  const [replica] = await Promise.all([
+    Replica.open(openShelf(user.id)),
+    followSubscription(localSubscription(user.teamId)),
+  ]);
+  useWorkspace.getState()?.replica.shelf.close();
+  useWorkspace.setState(
+    { user, replica, files: openFileStore(user.id), clock: () => Date.now(), newId },
+    true,
+  );
+  useSession.setState({ phase: token ? 'signedIn' : 'removed', account }, true);
+  if (!token) return;
+
+  const send = connectTo(account.server, token);
+  const asUser: Call = async <T>(request: AxiosRequestConfig) => {
+    try {
+      return await send<T>(request);
+    } catch (error) {
+      if (error instanceof ApiError && error.status === 401 && call === asUser)
+        await onRefused(token, error.code === 'removed');
+      throw error;
+    }
+  };
+  call = asUser;
+  profileCheckedAt = 0;
+  startSync(workspace(), asUser);
+  host.keepData();
+}
+
+async function resume(): Promise<void> {
+  try {
+    const [stored, token] = await Promise.all([AsyncStorage.getItem(LAST_ACCOUNT), host.readToken()]);
+    const account = stored ? (JSON.parse(stored) as LastAccount) : undefined;
+    if (account && (token || account.removed)) return await enter(account, account.removed ? null : token);
+    disconnect();
+    useSession.setState({ phase: 'signedOut', account }, true);
+  } catch (cause) {
+    // An unreadable account entry costs a sign-in, not the data behind it.
+    useSession.setState(
+      cause instanceof SyntaxError ? { phase: 'signedOut' } : { phase: 'failed', error: storageError(cause) },
+      true,
+    );
+  }
+}
+
+host.watchToken(() => {
+  useSession.setState({ phase: 'starting' });
+  void resume();
+});
+
+/** Call once at start, and again to retry after `failed`. */
+export async function startSession(): Promise<void> {
+  if (host.supported) await resume();
+  else useSession.setState({ phase: 'unsupported' });
+}

@@ -1,0 +1,42 @@
+import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
+
+/** A call that failed. Without a `status`, the server was not reached. */
+export class ApiError extends Error {
+  constructor(
+    message: string,
+    readonly status?: number,
+    /** Has its text under `serverErrors` or `errors` in the locale files. */
+    readonly code?: string,
+  ) {
+    super(message);
+    this.name = 'ApiError';
+  }
+}
+
+export type Call = <T>(request: AxiosRequestConfig) => Promise<T>;
+
+const TIMEOUT = 30_000;
+
+function refusalOf(body: unknown): { message?: string; code?: string } {
+  try {
+    return { ...(body instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(body)) : body) };
+  } catch {
+    return {};
+  }
+}
+
+/** Calls to one server, as one signed-in user if there is a token. */
+export const connectTo =
+  (baseURL: string, token?: string): Call =>
+  async <T>(request: AxiosRequestConfig) => {
+    const headers = { ...request.headers, ...(token && { Authorization: `Bearer ${token}` }) };
+    try {
+      return (await axios.request<T>({ baseURL, timeout: TIMEOUT, ...request, headers })).data;
+    } catch (error) {
+      if (!isAxiosError(error)) throw error;
+      const { message = error.message, code } = refusalOf(error.response?.data);
+      throw new ApiError(message, error.response?.status, code);
+    }
+  };
+
+export const isOffline = (error: unknown): boolean => error instanceof ApiError && error.status === undefined;

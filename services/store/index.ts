@@ -1,0 +1,31 @@
+import { randomUUID } from 'expo-crypto';
+import type { Command } from '@/domain/commands/edits';
+import type { Dataset } from '@/domain/dataset';
+import { RuleError } from '@/domain/errors';
+import { useSubscription } from '../subscription';
+import { performOn } from './device';
+import { workspace } from './workspace';
+
+export const newId = (): string => randomUUID();
+
+/** The records as they are now, for code outside React. */
+export const dataset = (): Dataset => workspace().replica.data;
+
+/** The one door for users' edits. Resolves, to the command that undoes them, once they are stored. */
+export async function perform(command: Command): Promise<Command> {
+  if (useSubscription.getState().status === 'expired') throw new RuleError('readOnly');
+  const current = workspace();
+  return performOn(current, current.user.name || current.user.email, command);
+}
+
+export const getLocal = <T>(key: string): T | undefined => workspace().replica.local<T>(key);
+
+/** Keeps a JSON value on this device, for this account. Undefined removes it. */
+export const setLocal = (key: string, value: unknown): Promise<void> =>
+  workspace().replica.write((batch) => batch.setLocal(key, value));
+
+/** Like `setLocal`, from the latest value of all tabs. */
+export function updateLocal<T>(key: string, change: (value: T | undefined) => T | undefined): Promise<void> {
+  const { replica } = workspace();
+  return replica.write((batch) => batch.setLocal(key, change(replica.local<T>(key))));
+}

@@ -1,0 +1,57 @@
+import type { Instant } from '@/domain/dates';
+import type { Entity, Records } from '@/domain/records';
+import type { Tombstone } from '@/domain/wire';
+
+/** Null stands for a removed value. */
+export type Values = Map<string, string | null>;
+
+/** One account's key-value storage on this platform. */
+export interface Shelf {
+  /** Every value at first; after that, only what other tabs have written since. */
+  readNew(): Promise<Values>;
+  /** Stores all of the values or none. */
+  write(values: Values): Promise<void>;
+  /** Runs `work` alone among all that ask for this lock, in any tab, in the order of asking. */
+  exclusive<T>(lock: string, work: () => Promise<T>): Promise<T>;
+  /** Calls `listener` after another tab has written. */
+  watch(listener: () => void): void;
+  close(): void;
+  destroy(): Promise<void>;
+}
+
+/** A record that the server has not yet accepted. There is one per record, under the record's key. */
+export interface PendingOp {
+  id: string;
+  opId: string;
+  entity: Entity;
+  entityId: string;
+  createdAt: Instant;
+  /** Upserts are sent in rising order of this, deletes in falling order. */
+  depth: number;
+  /** Set for a delete. An upsert sends the record as it is at that moment. */
+  tombstone?: Tombstone;
+  /** What it takes to stamp the edit again should the clock turn out to have been wrong. */
+  edit?: { at: Instant; stamp: Instant; after: Instant };
+  /** Why the server refused it. */
+  rejected?: string;
+}
+
+/** A file that the server has not yet accepted, under its media key. */
+export interface Upload {
+  id: string;
+  failures: number;
+}
+
+/** A value that stays on the device, such as a form's draft. */
+export interface LocalValue {
+  id: string;
+  value: unknown;
+}
+
+export interface Rows extends Records {
+  op: PendingOp;
+  upload: Upload;
+  local: LocalValue;
+}
+
+export type Kind = keyof Rows;

@@ -1,0 +1,160 @@
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+import type { Instant } from '@/domain/dates';
+import { isOffline, type Call } from '../api';
+import type { Bytes } from '../media/fileStoreType';
+import type { Device } from '../store/device';
+import { workspace } from '../store/workspace';
+import { Downloader } from './downloads';
+import { RETURNED } from './incoming';
+import { Loop } from './loop';
+import { rewind, startOver, syncRecords } from './records';
+import { remoteOver } from './remote';
+import { sweepFiles } from './sweep';
+import { Uploader } from './uploads';
+
+const POLL = 6000;
+const POLL_IN_BACKGROUND = 60_000;
+/** Typing saves often; this gathers a burst of saves into one round. */
+const AFTER_SAVE = 700;
+/** Leaves start-up to the first screen. */
+const FILES_AFTER_START = 1500;
+const SWEEP_AFTER_START = 60_000;
+const DAMAGE_SEEN = 'sync/damageSeen';
+
+export interface Connection {
+  state: 'connecting' | 'online' | 'offline' | 'error';
+  /** Why the last round failed. */
+  error?: unknown;
+  lastSyncedAt?: Instant;
+}
+
+export const useConnection = create<Connection>(() => ({ state: 'connecting' }));
+
+/** Counts downloaded files, so that an image which was missing can look again. */
+export const useArrivals = create<number>(() => 0);
+
+const jobs = new Set<() => unknown>();
+let active:
+  { records: Loop; uploads: Loop; uploader: Uploader; downloader: Downloader; stop: () => void } | undefined;
+
+/** Runs `job` after every successful round, until the returned function is called. */
+export function afterEachSync(job: () => unknown): () => void {
+  jobs.add(job);
+  return () => void jobs.delete(job);
+}
+
+/** What unreadable storage held comes back from the server, and what the outbox held is sent again. */
+async function mendDamage(device: Device): Promise<void> {
+  const damage = device.replica.damaged.join();
+  if (damage === (device.replica.local<string>(DAMAGE_SEEN) ?? '')) return;
+  await startOver(device);
+  await device.replica.write((batch) => batch.setLocal(DAMAGE_SEEN, damage));
+}
+
+/** Syncs in the background from now on: after each save, when the network or the app returns, and by polling. */
+export function startSync(device: Device, call: Call): void {
+  stopSync();
+  const { replica } = device;
+  const remote = remoteOver(call);
+  const uploader = new Uploader(device, remote);
+  const downloader = new Downloader(device, remote, () => useArrivals.setState((count) => count + 1));
+  const startedAt = Date.now();
+
+  // A transfer that fails is tried again after the next round of records, which reports the connection.
+  const uploads = new Loop(() => uploader.run().catch(() => Infinity));
+  const downloads = new Loop(() =>
+    downloader.run().then(
+      () => Infinity,
+      () => Infinity,
+    ),
+  );
+  const sweeps = new Loop(() =>
+    sweepFiles(device).then(
+      () => Infinity,
+      () => Infinity,
+    ),
+  );
+  const records: Loop = new Loop(async () => {
+    const report = (connection: Connection): unknown =>
+      active?.records === records && useConnection.setState(connection);
+    try {
+      await mendDamage(device);
+      await syncRecords(device, remote);
+      report({ state: 'online', error: undefined, lastSyncedAt: new Date().toISOString() });
+      uploads.within(0);
+      downloads.within(Math.max(0, startedAt + FILES_AFTER_START - Date.now()));
+      if (active?.records === records) void Promise.allSettled([...jobs].map(async (job) => job()));
+    } catch (error) {
+      report({ state: isOffline(error) ? 'offline' : 'error', error });
+    }
+    return AppState.currentState === 'background' ? POLL_IN_BACKGROUND : POLL;
+  });
+
+  let outbox = replica.tables.op.all();
+  const unsubscribe = replica.subscribe(() => {
+    const before = outbox;
+    outbox = replica.tables.op.all();
+    if (outbox !== before && outbox.some((op) => !op.rejected)) records.within(AFTER_SAVE);
+  });
+  const listeners = [
+    addNetworkStateListener(() => records.within(0)),
+    AppState.addEventListener('change', () => records.within(0)),
+  ];
+  const stop = (): void => {
+    unsubscribe();
+    for (const listener of listeners) listener?.remove();
+    for (const loop of [records, uploads, downloads, sweeps]) loop.stop();
+  };
+  active = { records, uploads, uploader, downloader, stop };
+  useConnection.setState({ state: 'connecting' }, true);
+  records.within(0);
+  sweeps.within(SWEEP_AFTER_START);
+}
+
+export function stopSync(): void {
+  active?.stop();
+  active = undefined;
+}
+
+/** Resolves after a round of records and uploads, whether or not it succeeded. */
+export async function syncNow(): Promise<void> {
+  await active?.records.now();
+  await active?.uploads.now();
+}
+
+export const downloadFile = async (key: string): Promise<Bytes | undefined> =>
+  active?.downloader.fetch(key).catch(() => undefined);
+
+export async function retryUploads(): Promise<void> {
+  await active?.uploader.retryFailed();
+  active?.records.within(0);
+}
+
+/** Sends every refused change again. */
+export function retryRejected(): Promise<void> {
+  const { replica } = workspace();
+  return replica.write((batch) => {
+    for (const op of replica.tables.op.all())
+      if (op.rejected) batch.put('op', { ...op, rejected: undefined });
+  });
+}
+
+/** Gives up a refused change; the record returns to the server's version, if it has one. */
+export async function discardRejected(opKey: string): Promise<void> {
+  const { replica } = workspace();
+  await replica.shelf.exclusive('sync', () =>
+    replica.write((batch) => {
+      const op = replica.tables.op.get(opKey);
+      if (!op?.rejected) return;
+      batch.remove('op', op.id);
+      batch.remove(op.entity, op.entityId);
+      rewind(replica, batch);
+    }),
+  );
+  active?.records.within(0);
+}
+
+export const dismissReturned = (): Promise<void> =>
+  workspace().replica.write((batch) => batch.setLocal(RETURNED, undefined));

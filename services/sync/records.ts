@@ -1,0 +1,125 @@
+import { limits } from '@/config/limits';
+import { keyOf, schemas, type Entity, type Entry } from '@/domain/records';
+import type { OutboxOp, PullAnswer } from '@/domain/wire';
+import type { Batch } from '../store/batch';
+import { stamperOf, SYNC_MARK, syncMark, type Device } from '../store/device';
+import { resend } from '../store/outbox';
+import type { Replica } from '../store/replica';
+import type { PendingOp } from '../store/types';
+import { correctClock } from './clock';
+import { takeChanges } from './incoming';
+import type { Remote } from './remote';
+
+const BATCH_LENGTH = 500_000;
+
+/**
+ * One round. It pulls first, so that the device learns of a wrong clock, a restored server and deletes
+ * that threaten its unsent work before it sends anything.
+ */
+export function syncRecords(device: Device, remote: Remote): Promise<void> {
+  return device.replica.shelf.exclusive('sync', async () => {
+    await device.replica.write(() => undefined);
+    await pull(device, remote);
+    if (await push(device, remote)) await pull(device, remote);
+  });
+}
+
+/** Makes the next round pull everything again. */
+export function rewind(replica: Replica, batch: Batch, epoch = syncMark(replica).epoch): void {
+  batch.setLocal(SYNC_MARK, { ...syncMark(replica), since: undefined, caughtUp: false, epoch });
+}
+
+/** Queues all that the device holds and pulls afresh, for when one side may have lost something. */
+export function startOver(device: Device, epoch?: string): Promise<void> {
+  const { replica } = device;
+  return replica.write((batch) => {
+    const stamper = stamperOf(device);
+    for (const entity of Object.keys(schemas) as Entity[]) {
+      for (const record of replica.data.all(entity)) {
+        if (!replica.tables.op.get(keyOf(entity, record.id)))
+          resend(batch, { entity, record } as Entry, stamper);
+      }
+    }
+    rewind(replica, batch, epoch);
+  });
+}
+
+async function pull(device: Device, remote: Remote): Promise<void> {
+  const { replica, clock } = device;
+  const { since, epoch } = syncMark(replica);
+  const asked = clock();
+  let page = await remote.pull(since);
+  await correctClock(device, page.now, asked, clock());
+
+  if ((epoch && page.epoch !== epoch) || (since && page.since < since)) {
+    await startOver(device, page.epoch);
+    return pull(device, remote);
+  }
+  const { epoch: current } = page;
+  while (page.more) {
+    const [stored, next] = await Promise.allSettled([store(device, page), remote.pull(page.since)]);
+    if (stored.status === 'rejected') throw stored.reason;
+    if (next.status === 'rejected') throw next.reason;
+    page = next.value;
+    if (page.epoch !== current) return pull(device, remote);
+  }
+  if (page.since !== since || !syncMark(replica).caughtUp) await store(device, page);
+}
+
+function store(device: Device, { changes, since, epoch, more, now }: PullAnswer): Promise<void> {
+  return device.replica.write((batch) => {
+    const mark = syncMark(device.replica);
+    takeChanges(device, batch, changes);
+    batch.setLocal(SYNC_MARK, { ...mark, since, epoch, caughtUp: mark.caughtUp || !more, checkedAt: now });
+  });
+}
+
+/** Parents are written before what depends on them, and deleted after. */
+const sendingPlace = (op: PendingOp): number => (op.tombstone ? 100 - op.depth : op.depth);
+
+function wireOp(
+  { data }: Replica,
+  { opId: id, entity, entityId, createdAt, tombstone }: PendingOp,
+): OutboxOp | undefined {
+  const head = { id, entity, entityId, createdAt };
+  if (tombstone) return { ...head, op: 'delete', payload: tombstone };
+  const payload = data.get(entity, entityId);
+  return payload && { ...head, op: 'upsert', payload };
+}
+
+async function push(device: Device, remote: Remote): Promise<boolean> {
+  const { replica } = device;
+  const waiting = replica.tables.op
+    .all()
+    .filter((op) => !op.rejected)
+    .sort((a, b) => sendingPlace(a) - sendingPlace(b));
+  const wire = waiting.map((op) => wireOp(replica, op));
+
+  for (let start = 0, end = 0; start < waiting.length; start = end) {
+    for (
+      let length = 0;
+      end < waiting.length && end - start < limits.opsPerPush && length < BATCH_LENGTH;
+      end++
+    ) {
+      length += JSON.stringify(wire[end] ?? null).length;
+    }
+    const answer = await remote.push(wire.slice(start, end).flatMap((op) => op ?? []));
+    const reasons = new Map(answer.rejected.map(({ id, reason }) => [id, reason]));
+    await replica.write((batch) => {
+      const accepted = new Set<string>();
+      for (const op of waiting.slice(start, end)) {
+        // A record edited in the meantime stays queued.
+        if (replica.tables.op.get(op.id)?.opId !== op.opId) continue;
+        const rejected = reasons.get(op.opId);
+        if (rejected) {
+          batch.put('op', { ...op, rejected });
+        } else {
+          batch.remove('op', op.id);
+          accepted.add(op.id);
+        }
+      }
+      takeChanges(device, batch, answer.changes, accepted);
+    });
+  }
+  return waiting.length > 0;
+}

@@ -1,0 +1,20 @@
+import type { Device } from '../store/device';
+import { isInUse } from './uploads';
+
+const HOUR = 3_600_000;
+/** As long as the server can undo a delete. */
+const UNSENT_GRACE = 30 * 24 * HOUR;
+
+/** Frees the files that no record or draft names. A young file may be about to be saved by another tab. */
+export async function sweepFiles({ replica, files, clock }: Device): Promise<void> {
+  if (replica.damaged.length > 0) return;
+  const drafts = JSON.stringify(replica.tables.local.all());
+  for (const key of await files.keys()) {
+    if (isInUse(replica.data, key) || drafts.includes(key)) continue;
+    const unsent = replica.tables.upload.get(key);
+    const age = clock() - ((await files.storedAt(key)) ?? clock());
+    if (age < (unsent ? UNSENT_GRACE : HOUR) || isInUse(replica.data, key)) continue;
+    await files.remove(key);
+    if (unsent) await replica.write((batch) => batch.remove('upload', key));
+  }
+}
