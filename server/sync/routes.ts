@@ -1,3 +1,42 @@
+import { limits, MEGABYTE } from '@/config/limits';
+import { RuleError } from '@/domain/errors';
+import type { Change, PushAnswer } from '@/domain/wire';
+import { withTeam } from '../database/withTeam';
 import type { Routes } from '../deps';
+import { Refusal } from '../errors';
+import { opIdOf, readInstant, readOp } from './ops';
+import { pullPage } from './pull';
+import { storeChanges } from './store';
 
-export const syncRoutes: Routes = async () => {};
+/** Room for the largest record in any script, after a nearly full batch. */
+const PUSH_BYTES = 8 * MEGABYTE;
+
+export const syncRoutes: Routes = async (app, { db, clock }) => {
+  app.post<{ Body: { ops?: unknown } | null }>('/sync/push', { bodyLimit: PUSH_BYTES }, async (request) => {
+    const ops = request.body?.ops;
+    if (!Array.isArray(ops)) throw new Refusal(400, 'invalid', 'The body must be {ops: [...]}.');
+    if (ops.length > limits.opsPerPush) {
+      throw new Refusal(413, 'tooLarge', `A push can have at most ${limits.opsPerPush} ops.`);
+    }
+
+    const rejected: PushAnswer['rejected'] = [];
+    const opIds = new Map<Change, string>();
+    for (const op of ops) {
+      try {
+        opIds.set(readOp(op), opIdOf(op));
+      } catch (error) {
+        rejected.push({ id: opIdOf(op), reason: error instanceof RuleError ? error.message : 'invalid' });
+      }
+    }
+
+    const { teamId } = request.account;
+    const { refused, differing } = await withTeam(db, teamId, (trx) => storeChanges(trx, teamId, [...opIds.keys()], clock()));
+    for (const change of refused) rejected.push({ id: opIds.get(change) ?? '', reason: 'sealImmutable' });
+    return { rejected, changes: differing } satisfies PushAnswer;
+  });
+
+  app.get<{ Querystring: { since?: unknown } }>('/sync/pull', async (request, reply) => {
+    const since = request.query.since ? readInstant(request.query.since, 'since') : '';
+    return reply.type('application/json').send(await pullPage(db, request.account.teamId, since, clock()));
+  });
+};

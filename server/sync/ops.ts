@@ -1,0 +1,44 @@
+import { instantAt, type Instant } from '@/domain/dates';
+import { RuleError } from '@/domain/errors';
+import { instant, isUuid } from '@/domain/fields';
+import { isEntity } from '@/domain/records';
+import { parseRecord } from '@/domain/validate';
+import type { Change } from '@/domain/wire';
+
+/** No record nests deeper, and comparing one that did could exhaust the stack. */
+const DEEPEST = 8;
+
+const instantRule = instant().strict().required();
+
+const isObject = (value: unknown): value is Record<string, unknown> => typeof value === 'object' && value !== null;
+
+const isShallow = (value: unknown, depth = DEEPEST): boolean =>
+  !isObject(value) || (depth > 0 && Object.values(value).every((inner) => isShallow(inner, depth - 1)));
+
+function refuse(field: string): never {
+  throw new RuleError('invalid', { field });
+}
+
+/** In the form that compares as a string. */
+export const readInstant = (value: unknown, field: string): Instant =>
+  typeof value === 'string' && instantRule.isValidSync(value) ? instantAt(Date.parse(value)) : refuse(field);
+
+export const opIdOf = (op: unknown): string => (isObject(op) && typeof op.id === 'string' ? op.id : '');
+
+/** The change in a pushed op, or a `RuleError` that names the faulty field. */
+export function readOp(op: unknown): Change {
+  if (!isObject(op)) refuse('op');
+  const { entity, entityId, payload } = op;
+  if (typeof entity !== 'string' || !isEntity(entity)) refuse('entity');
+  if (typeof entityId !== 'string' || !isUuid(entityId)) refuse('entityId');
+  if (op.op !== 'upsert' && op.op !== 'delete') refuse('op');
+  if (!isObject(payload) || Array.isArray(payload) || !isShallow(payload)) refuse('payload');
+
+  if (op.op === 'delete' || payload.deleted === true) {
+    const updatedAt = readInstant(payload.updatedAt, 'updatedAt');
+    const withOwner = payload.withOwner === undefined ? undefined : readInstant(payload.withOwner, 'withOwner');
+    return { entity, entityId, op: 'delete', payload: { updatedAt, withOwner } };
+  }
+  if (payload.id !== entityId) refuse('id');
+  return { entity, entityId, op: 'upsert', payload: parseRecord(entity, payload) };
+}
