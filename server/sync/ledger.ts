@@ -16,7 +16,8 @@ export interface Cell {
 export const isLive = ({ record, deletedAt }: Cell): boolean =>
   record !== undefined && aliveUntil(record) >= (deletedAt ?? '');
 
-export const entryOf = ({ entity, record }: Cell): Entry | undefined => record && ({ entity, record } as Entry);
+export const entryOf = ({ entity, record }: Cell): Entry | undefined =>
+  record && ({ entity, record } as Entry);
 
 /** Keeps a statement within both databases' limits on bound values. */
 export function* inChunks<T>(items: readonly T[], size = 1000): Generator<T[]> {

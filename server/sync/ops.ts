@@ -10,7 +10,8 @@ const DEEPEST = 8;
 
 const instantRule = instant().strict().required();
 
-const isObject = (value: unknown): value is Record<string, unknown> => typeof value === 'object' && value !== null;
+const isObject = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null;
 
 const isShallow = (value: unknown, depth = DEEPEST): boolean =>
   !isObject(value) || (depth > 0 && Object.values(value).every((inner) => isShallow(inner, depth - 1)));
@@ -36,7 +37,8 @@ export function readOp(op: unknown): Change {
 
   if (op.op === 'delete' || payload.deleted === true) {
     const updatedAt = readInstant(payload.updatedAt, 'updatedAt');
-    const withOwner = payload.withOwner === undefined ? undefined : readInstant(payload.withOwner, 'withOwner');
+    const withOwner =
+      payload.withOwner === undefined ? undefined : readInstant(payload.withOwner, 'withOwner');
     return { entity, entityId, op: 'delete', payload: { updatedAt, withOwner } };
   }
   if (payload.id !== entityId) refuse('id');

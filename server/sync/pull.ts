@@ -18,7 +18,11 @@ export async function pullPage(db: Db, teamId: string, since: Instant, now: Date
     .select(['cursor', 'epoch'])
     .where('id', '=', teamId)
     .executeTakeFirstOrThrow();
-  const changed = db.selectFrom('records').where('team_id', '=', teamId).where('cursor', '>', since).orderBy('cursor');
+  const changed = db
+    .selectFrom('records')
+    .where('team_id', '=', teamId)
+    .where('cursor', '>', since)
+    .orderBy('cursor');
   const changes: string[] = [];
   let end = head;
 
@@ -50,6 +54,11 @@ export async function pullPage(db: Db, teamId: string, since: Instant, now: Date
     }
   }
 
-  const summary: Omit<PullAnswer, 'changes'> = { since: end, more: end < head, now: now.toISOString(), epoch };
+  const summary: Omit<PullAnswer, 'changes'> = {
+    since: end,
+    more: end < head,
+    now: now.toISOString(),
+    epoch,
+  };
   return `{"changes":[${changes.join(',')}],${JSON.stringify(summary).slice(1)}`;
 }

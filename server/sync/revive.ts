@@ -63,7 +63,11 @@ export async function settle(ledger: Ledger): Promise<void> {
     for (const cell of touched) all.push(cell);
     const links = [
       ...(await brokenLinks(ledger, 'source', touched)),
-      ...(await brokenLinks(ledger, 'target', touched.filter((cell) => cell.deletedAt))),
+      ...(await brokenLinks(
+        ledger,
+        'target',
+        touched.filter((cell) => cell.deletedAt),
+      )),
     ];
     for (const [source, target] of links) {
       if (isLive(source)) revive(ledger, target);

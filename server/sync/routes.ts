@@ -30,7 +30,9 @@ export const syncRoutes: Routes = async (app, { db, clock }) => {
     }
 
     const { teamId } = request.account;
-    const { refused, differing } = await withTeam(db, teamId, (trx) => storeChanges(trx, teamId, [...opIds.keys()], clock()));
+    const { refused, differing } = await withTeam(db, teamId, (trx) =>
+      storeChanges(trx, teamId, [...opIds.keys()], clock()),
+    );
     for (const change of refused) rejected.push({ id: opIds.get(change) ?? '', reason: 'sealImmutable' });
     return { rejected, changes: differing } satisfies PushAnswer;
   });

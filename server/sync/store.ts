@@ -26,9 +26,11 @@ function applyUpsert(ledger: Ledger, cell: Cell, incoming: AnyRecord): void {
 }
 
 function applyDelete(ledger: Ledger, cell: Cell, { updatedAt, withOwner }: Tombstone): void {
-  if (updatedAt > (cell.deletedAt ?? '')) ledger.update(cell, { deletedAt: updatedAt, withOwner: withOwner ?? null });
+  if (updatedAt > (cell.deletedAt ?? ''))
+    ledger.update(cell, { deletedAt: updatedAt, withOwner: withOwner ?? null });
   // Deleted for its own sake as well as with its owner: it does not return with the owner.
-  else if (updatedAt === cell.deletedAt && cell.withOwner && !withOwner) ledger.update(cell, { withOwner: null });
+  else if (updatedAt === cell.deletedAt && cell.withOwner && !withOwner)
+    ledger.update(cell, { withOwner: null });
 }
 
 function difference(change: Change, cell: Cell): Change[] {
@@ -43,7 +45,11 @@ function difference(change: Change, cell: Cell): Change[] {
 
 /** Merges valid changes into a team's records. Storing the same changes again alters nothing. */
 export async function storeChanges(trx: Db, teamId: string, changes: Change[], now: Date): Promise<Outcome> {
-  const { cursor } = await trx.selectFrom('teams').select('cursor').where('id', '=', teamId).executeTakeFirstOrThrow();
+  const { cursor } = await trx
+    .selectFrom('teams')
+    .select('cursor')
+    .where('id', '=', teamId)
+    .executeTakeFirstOrThrow();
   const ledger = new Ledger(trx, teamId, cursor, now.toISOString());
   const cells = await ledger.load(changes.map(({ entity, entityId }) => keyOf(entity, entityId)));
   const refused = new Set<Change>();
@@ -51,12 +57,18 @@ export async function storeChanges(trx: Db, teamId: string, changes: Change[], n
   changes.forEach((change, index) => {
     const cell = cells[index]!;
     if (change.op === 'delete') applyDelete(ledger, cell, change.payload);
-    else if (cell.entity === 'seal' && cell.record && !isSame(unstamped(cell.record), unstamped(change.payload))) {
+    else if (
+      cell.entity === 'seal' &&
+      cell.record &&
+      !isSame(unstamped(cell.record), unstamped(change.payload))
+    ) {
       refused.add(change);
     } else applyUpsert(ledger, cell, change.payload);
   });
   await settle(ledger);
 
-  const differing = changes.flatMap((change, index) => (refused.has(change) ? [] : difference(change, cells[index]!)));
+  const differing = changes.flatMap((change, index) =>
+    refused.has(change) ? [] : difference(change, cells[index]!),
+  );
   return { refused, differing };
 }

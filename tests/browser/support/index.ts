@@ -16,7 +16,10 @@ export type Fault = 'none' | 'timeout' | 401 | 500;
 interface Fixtures {
   serverOptions: Parameters<typeof startTestServer>[0];
   /** A real server of this test's own, serving the production build. */
-  server: TestServer & { setFault(fault: Fault, only?: RegExp): void; setReachable(reachable: boolean): void };
+  server: TestServer & {
+    setFault(fault: Fault, only?: RegExp): void;
+    setReachable(reachable: boolean): void;
+  };
   /** The owner of a new team. Open the app with `openAs(page, account, server.url + '/…')`. */
   account: TestAccount;
   /** `cut` needs `test.use({ serviceWorkers: 'allow' })`; the server then drops every connection too. */
@@ -82,6 +85,10 @@ export const test = base.extend<Fixtures>({
 });
 
 export async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']).analyze();
-  expect(violations.map(({ id, nodes }) => `${id}: ${nodes.map((node) => node.html.slice(0, 200)).join(' | ')}`)).toEqual([]);
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+    .analyze();
+  expect(
+    violations.map(({ id, nodes }) => `${id}: ${nodes.map((node) => node.html.slice(0, 200)).join(' | ')}`),
+  ).toEqual([]);
 }

@@ -15,4 +15,6 @@ export async function openAs(page: Page, account: { token: string; user: object 
 
 /** Resolves once the service worker holds the whole app and controls the page. */
 export const storedOffline = (page: Page) =>
-  page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated', null, { timeout: 90_000 });
+  page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated', null, {
+    timeout: 90_000,
+  });
