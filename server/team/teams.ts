@@ -54,7 +54,7 @@ export async function createTeam(trx: Db, owner: UserRow, now: Date): Promise<vo
   const levels = (['low', 'medium', 'high'] as const).map((level, index): Change => {
     const id = randomUUID();
     const look = { label: t(`risk.${level}`), color: riskColors[level] };
-    const payload = { id, teamId, ...look, rank: index + 1, updatedAt: now.toISOString() };
+    const payload = { id, ...look, rank: index + 1, updatedAt: now.toISOString() };
     return { entity: 'riskLevel', entityId: id, op: 'upsert', payload };
   });
   await storeChanges(trx, teamId, levels, now);
