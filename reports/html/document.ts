@@ -1,0 +1,48 @@
+import { papers, type Paper } from '@/config/print';
+import type { ReportLocale } from '../locale';
+import type { Content, Markup } from './markup';
+
+/** In CSS pixels. The running header and footer are set within the top and bottom margins. */
+export const MARGIN = { top: 76, right: 56, bottom: 72, left: 56 } as const;
+
+export interface Sheet {
+  width: number;
+  height: number;
+}
+
+export function sheetOf(paper: Paper, landscape = false): Sheet {
+  const { width, height } = papers[paper];
+  return landscape ? { width: height, height: width } : { width, height };
+}
+
+/** The part of a sheet within the margins. */
+export const textArea = ({ width, height }: Sheet): Sheet => ({
+  width: Math.floor(width - MARGIN.left - MARGIN.right),
+  height: Math.floor(height - MARGIN.top - MARGIN.bottom),
+});
+
+/** A picture that a document shows. Its `key` is a media key, and the `src` in the HTML. */
+export interface Picture {
+  key: string;
+  /** What to call it if it is missing. */
+  name: string;
+}
+
+export interface Pages {
+  body: Markup;
+  /** On every page but the first, which has the letterhead. */
+  header: Markup;
+  footer(page: Content, pages: Content): Markup;
+}
+
+/** A PDF as every engine takes it. */
+export interface PrintDocument {
+  title: string;
+  author: string;
+  fileName: string;
+  locale: ReportLocale;
+  sheet: Sheet;
+  pictures: Picture[];
+  /** A note stands in place of each picture whose key is `missing`. */
+  pages(missing: ReadonlySet<string>): Pages;
+}

@@ -1,0 +1,36 @@
+import { printable, startsRightToLeft } from '../text';
+
+/** HTML that is safe to place in a page as it is. */
+export class Markup {
+  constructor(readonly source: string) {}
+}
+
+export type Content = Markup | string | number | false | null | undefined | readonly Content[];
+
+const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
+
+function sourceOf(content: Content): string {
+  if (content instanceof Markup) return content.source;
+  if (typeof content === 'string') return content.replace(/[&<>"]/g, (character) => ENTITIES[character]!);
+  if (typeof content === 'number') return String(Math.round(content * 100) / 100);
+  return content ? content.map(sourceOf).join('') : '';
+}
+
+/** A template whose values are escaped, unless they are markup themselves. Its own indentation is dropped. */
+export const markup = (parts: TemplateStringsArray, ...values: Content[]): Markup =>
+  new Markup(parts.map((part, at) => part.replace(/\n\s*/g, '') + sourceOf(values[at])).join(''));
+
+/** A text within a line, kept from reordering its neighbours or being reordered by them. */
+export const inline = (text: string): string =>
+  `${startsRightToLeft(text) ? '\u2067' : '\u2066'}${printable(text)}\u2069`;
+
+/** Users' text with its line breaks. Each line runs in the direction of its own first letter. */
+export const paragraphs = (text: string): Markup[] =>
+  printable(text)
+    .split(/\n\s*\n/)
+    .flatMap((block, at) =>
+      block.split('\n').map((line, within) => {
+        const direction = startsRightToLeft(line) ? 'rtl' : 'ltr';
+        return markup`<p dir="${direction}"${at > 0 && within === 0 && markup` class="spaced"`}>${line}</p>`;
+      }),
+    );

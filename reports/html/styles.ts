@@ -1,0 +1,98 @@
+import { colors, tones } from '@/config/theme';
+import { MARGIN, textArea, type PrintDocument } from './document';
+
+const { brand, ink, hairline } = colors;
+const RULE = '#94A3B8';
+
+/** The space between photos, and between other things that stand side by side. */
+export const GUTTER = 10;
+/** The height of the running header and of the footer. */
+export const BAND = 30;
+/** From the sheet's edge to the running header and to the footer. */
+export const BAND_INSET = 28;
+
+/** Only CSS that takumi-pdf, WebKit and Chromium lay out alike. Sides are physical: takumi-pdf ignores most logical ones. */
+export function styles({ locale, sheet }: PrintDocument, families: readonly string[]): string {
+  const [start, end] = locale.rightToLeft ? ['right', 'left'] : ['left', 'right'];
+  // Letter-spacing would pull joined and stacked scripts apart.
+  const tracking = ['ar', 'hi', 'th'].includes(locale.language) ? 0 : 0.04;
+  return `
+* { box-sizing: border-box; }
+h1, h2, h3, p { margin: 0; }
+.document, .band {
+  width: ${textArea(sheet).width}px; color: ${ink.DEFAULT}; text-align: ${start}; overflow-wrap: anywhere;
+  font-family: ${families.map((family) => `"${family}"`).join(', ')}, sans-serif;
+}
+.document { font-size: 12.5px; line-height: 1.5; }
+.row { display: flex; }
+.fill { flex: 1 1 0; min-width: 0; }
+.fixed { flex: none; white-space: nowrap; }
+.keep { break-inside: avoid; }
+.spaced { margin-top: 7px; }
+.strong { font-weight: 600; }
+.soft { color: ${ink.soft}; font-size: 11px; font-weight: 400; }
+.label, th { color: ${ink.soft}; font-size: 9.5px; font-weight: 600; letter-spacing: ${tracking}em; }
+
+.above { padding: ${BAND_INSET}px ${MARGIN.right}px 0 ${MARGIN.left}px; }
+.below { padding: 0 ${MARGIN.right}px ${BAND_INSET}px ${MARGIN.left}px; }
+.band { display: flex; gap: 20px; height: ${BAND}px; color: ${ink.soft}; font-size: 9px; line-height: 1.3; overflow: hidden; }
+.header { align-items: center; border-bottom: 1px solid ${hairline}; }
+.footer { padding-top: 6px; border-top: 1px solid ${hairline}; }
+.draft { color: ${tones.upcoming.text}; font-weight: 600; }
+
+.letterhead { display: flex; align-items: center; gap: 14px; padding-bottom: 14px; border-bottom: 2px solid ${brand.DEFAULT}; }
+.company { color: ${brand.DEFAULT}; font-size: 15px; font-weight: 600; line-height: 1.3; }
+.kind { color: ${brand.DEFAULT}; font-size: 13px; font-weight: 600; }
+h1 { margin-top: 26px; font-size: 27px; font-weight: 600; line-height: 1.25; }
+h2 { padding: 28px 0 9px; color: ${brand.DEFAULT}; font-size: 15px; font-weight: 600; }
+h3 { font-size: 14px; font-weight: 600; }
+.facts { display: flex; gap: 20px; margin-top: 14px; }
+.facts .label { margin-bottom: 1px; }
+.wide { flex-grow: 1.5; }
+
+.chip {
+  flex: 0 1 auto; max-width: 260px; padding: 1px 8px; border: 1px solid; border-radius: 4px;
+  font-size: 10.5px; font-weight: 600;
+}
+.figures { display: flex; flex-wrap: wrap; gap: ${GUTTER}px; }
+.figure { flex: 1 1 110px; padding: 10px 12px 12px; border: 1px solid ${hairline}; border-radius: 6px; }
+.counts { margin-top: 24px; }
+.count { margin-bottom: 4px; font-size: 26px; font-weight: 600; line-height: 1.2; }
+.bar { display: flex; gap: 2px; height: 7px; margin-bottom: ${GUTTER}px; }
+
+table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 11.5px; line-height: 1.45; }
+tr { break-inside: avoid; }
+th, td { padding: 7px 0; padding-${end}: 12px; text-align: ${start}; vertical-align: top; }
+th { padding-top: 4px; padding-bottom: 5px; border-bottom: 1px solid ${RULE}; }
+td { border-bottom: 1px solid ${hairline}; }
+.last { padding-${end}: 0; }
+
+.finding { padding-bottom: 22px; }
+.heading { display: flex; align-items: center; gap: ${GUTTER}px; padding: 10px 0 8px; border-top: 1px solid ${RULE}; }
+.beside { display: flex; align-items: flex-start; gap: 22px; }
+.action { margin-top: 10px; padding: 7px 10px 8px; border-${start}: 2px solid ${brand.DEFAULT}; background: ${brand.tint}; }
+.finding .facts { flex-wrap: wrap; gap: 8px 20px; margin-top: 10px; }
+.finding .facts .fill { flex-basis: 130px; }
+.photos { display: flex; gap: ${GUTTER}px; padding-top: ${GUTTER}px; }
+img, svg { display: block; flex: none; }
+.absent {
+  display: flex; flex: none; align-items: center; justify-content: center; padding: 8px; overflow: hidden;
+  border: 1px dashed ${RULE}; color: ${ink.soft}; font-size: 10px; text-align: center;
+}
+
+.signers { display: flex; gap: 32px; padding-bottom: 18px; }
+.ink { display: flex; align-items: flex-end; height: 78px; margin-bottom: 6px; padding-bottom: 4px; border-bottom: 1px solid ${ink.soft}; }
+.seal { padding: 9px 12px; border: 1px solid ${hairline}; border-radius: 6px; background: ${colors.page}; font-size: 11px; }
+
+.plan { position: relative; flex: none; }
+.plate { display: flex; justify-content: center; margin-top: 14px; }
+.marker {
+  display: flex; flex: none; align-items: center; justify-content: center; border: 1.5px solid ${colors.card};
+  border-radius: 50%; background: ${brand.DEFAULT}; color: ${colors.card}; font-weight: 600; line-height: 1; white-space: nowrap;
+}
+.plan .marker { position: absolute; }
+.legend { display: flex; gap: 28px; }
+.entry { display: flex; gap: ${GUTTER}px; padding: 6px 0; border-top: 1px solid ${hairline}; }
+.entry .fill { padding-top: 2px; }
+`;
+}
