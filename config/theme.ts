@@ -24,10 +24,11 @@ export const widths = { tablet: 768, desktop: 1024, wide: 1440, page: 1200, draw
 /** The colours of a new team's risk levels. */
 export const riskColors = { low: '#15803D', medium: '#F59E0B', high: '#DC2626' } as const;
 
-/** Black or white, whichever has more contrast on a `#RRGGBB` colour. One of them always reaches 4.5. */
+/** Black or white, whichever has more contrast on a `#RGB` or `#RRGGBB` colour. One of them always reaches 4.5. */
 export function inkOn(color: string): string {
+  const long = color.length === 4 ? color.replace(/\w/g, '$&$&') : color;
   const linear = (at: number) => {
-    const channel = parseInt(color.slice(at, at + 2), 16) / 255;
+    const channel = parseInt(long.slice(at, at + 2), 16) / 255;
     return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
   };
   return 0.2126 * linear(1) + 0.7152 * linear(3) + 0.0722 * linear(5) > 0.179 ? '#000000' : '#FFFFFF';

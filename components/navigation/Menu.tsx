@@ -1,10 +1,12 @@
 import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
 import { router, usePathname } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SignOutDialog } from '@/components/account/SignOutDialog';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { activeHref, menu } from '@/config/menu';
@@ -44,9 +46,13 @@ export function Menu({ navigation }: Pick<DrawerContentComponentProps, 'navigati
   const insets = useSafeAreaInsets();
   const { wide } = useWidth();
   const shown = useDrawerStatus() === 'open' || wide;
+  const [leaving, setLeaving] = useState(false);
   const open = (href: string) => {
     navigation.closeDrawer();
-    if (href !== path) router.navigate(href);
+    if (href === path) return;
+    // Going home closes the screens on the way, which would otherwise pile up all day.
+    if (href === '/') router.dismissTo(href);
+    else router.navigate(href);
   };
   return (
     <View
@@ -73,6 +79,10 @@ export function Menu({ navigation }: Pick<DrawerContentComponentProps, 'navigati
               />
             ))}
           </ScrollView>
+          <View className="border-t border-hairline p-3" style={{ marginBottom: insets.bottom }}>
+            <Row role="button" label={t('signOut.title')} icon={LogOut} onPress={() => setLeaving(true)} />
+          </View>
+          {leaving && <SignOutDialog onClose={() => setLeaving(false)} />}
         </View>
         <View className="w-px bg-hairline" />
       </View>

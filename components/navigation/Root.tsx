@@ -2,14 +2,18 @@ import '@/config/global.css';
 import '@/components/ui/fonts';
 import { DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { Drawer } from 'expo-router/drawer';
+import { hideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native';
 import { Overlays } from '@/components/ui/Overlays';
 import { colors, widths } from '@/config/theme';
+import { useSession } from '@/hooks/useSession';
 import { useWidth } from '@/hooks/useWidth';
+import { startSession } from '@/services/account';
 import { startI18n } from '@/services/i18n';
+import { Crash, Halt } from './Crash';
 import { Direction } from './Direction';
 import { Menu } from './Menu';
 
@@ -28,28 +32,42 @@ const drawerStyle = {
   borderBottomRightRadius: 0,
 };
 
+const WORKSPACE = '(app)';
+
 function Navigator(): ReactElement {
   const { t } = useTranslation();
   const { wide } = useWidth();
+  const { phase, error } = useSession();
+  if (phase === 'unsupported') return <Halt title={t('problem.insecure')} hint={t('problem.insecureHint')} />;
+  if (phase === 'failed') return <Crash error={error} retry={startSession} />;
+  const hasMenu = (route?: { name: string }) => phase === 'signedIn' && route?.name === WORKSPACE;
   return (
     <Drawer
       backBehavior="none"
-      drawerContent={({ navigation }) => <Menu navigation={navigation} />}
-      screenOptions={{
+      drawerContent={({ state, navigation }) =>
+        hasMenu(state.routes[state.index]) && <Menu navigation={navigation} />
+      }
+      screenOptions={({ route }) => ({
         headerShown: false,
         // The screen's edge belongs to the back gesture and to signatures.
         swipeEnabled: false,
-        drawerType: wide ? 'permanent' : 'front',
+        drawerType: wide && hasMenu(route) ? 'permanent' : 'front',
         drawerStyle,
         overlayAccessibilityLabel: t('common.close'),
-      }}
+      })}
     />
   );
 }
 
+/** Loads the language and the last session, then shows the app. */
 export function Root(): ReactElement | null {
   const [ready, setReady] = useState(false);
-  useEffect(() => void startI18n().then(() => setReady(true)), []);
+  useEffect(() => {
+    void Promise.allSettled([startI18n(), startSession()]).then(() => {
+      setReady(true);
+      return hideAsync();
+    });
+  }, []);
   if (!ready) return null;
   return (
     <ThemeProvider value={theme}>

@@ -1,23 +1,79 @@
 import { DrawerActions } from '@react-navigation/native';
-import { useNavigation } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import MenuIcon from 'lucide-react-native/icons/menu';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSyncSummary } from '@/components/account/useSyncSummary';
 import { Icon } from '@/components/ui/Icon';
-import { colors } from '@/config/theme';
+import { Text } from '@/components/ui/Text';
+import { colors, tones } from '@/config/theme';
+import { useUser } from '@/hooks/useSession';
 import { useWidth } from '@/hooks/useWidth';
 import { Logo } from './Logo';
 
 const TARGET =
-  'min-h-11 min-w-11 flex-row items-center justify-center rounded-lg hover:bg-white/10 active:bg-white/20';
+  'min-h-11 min-w-11 flex-row items-center justify-center gap-2 rounded-lg px-1.5 hover:bg-white/10 active:bg-white/20';
 
-export function TopBar(): ReactElement {
+function SyncLink(): ReactElement {
+  const { t } = useTranslation();
+  const { label, icon, tone } = useSyncSummary();
+  const loud = tone === 'overdue' || tone === 'upcoming';
+  const color = loud ? tones[tone].text : colors.card;
+  return (
+    <Pressable
+      role="link"
+      aria-label={t('sync.named', { state: label })}
+      onPress={() => router.navigate('/settings/sync')}
+      className={`${TARGET} shrink`}
+    >
+      <View
+        className="shrink flex-row items-center gap-1.5 rounded-full px-3 py-1.5"
+        style={{ backgroundColor: loud ? tones[tone].fill : colors.brand.dark }}
+      >
+        <Icon icon={icon} size={16} color={color} />
+        <Text variant="label" numberOfLines={1} className="shrink" style={{ color }}>
+          {label}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+function UserLink(): ReactElement {
+  const { t } = useTranslation();
+  const { name, email } = useUser();
+  const { phone } = useWidth();
+  const shown = name || email;
+  return (
+    <Pressable
+      role="link"
+      aria-label={t('menu.account', { name: shown })}
+      onPress={() => router.navigate('/settings')}
+      className={TARGET}
+    >
+      <View aria-hidden className="h-8 w-8 items-center justify-center rounded-full bg-brand-edge">
+        <Text variant="strong" className="text-brand-dark">
+          {[...shown][0]?.toUpperCase()}
+        </Text>
+      </View>
+      {!phone && (
+        <Text numberOfLines={1} className="max-w-48 font-medium text-white">
+          {shown}
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+/** The blue bar above every screen; `bare` leaves only the logo. */
+export function TopBar({ bare }: { bare: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { phone, wide } = useWidth();
   const { top, left, right } = useSafeAreaInsets();
+  const openMenu = () => navigation.dispatch(DrawerActions.openDrawer());
   return (
     <View
       role="banner"
@@ -25,20 +81,15 @@ export function TopBar(): ReactElement {
       style={{ paddingTop: top, paddingHorizontal: Math.max(left, right) }}
     >
       <View className="h-14 flex-row items-center gap-1 px-2 md:h-16 md:gap-2 md:px-4">
-        {!wide && (
-          <>
-            <Pressable
-              role="button"
-              aria-label={t('menu.open')}
-              onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
-              className={TARGET}
-            >
-              <Icon icon={MenuIcon} size={22} color={colors.card} />
-            </Pressable>
-            <Logo bare={phone} />
-          </>
+        {!bare && !wide && (
+          <Pressable role="button" aria-label={t('menu.open')} onPress={openMenu} className={TARGET}>
+            <Icon icon={MenuIcon} size={22} color={colors.card} />
+          </Pressable>
         )}
+        {(bare || !wide) && <Logo bare={phone && !bare} />}
         <View className="grow" />
+        {!bare && <SyncLink />}
+        {!bare && <UserLink />}
       </View>
     </View>
   );

@@ -21,7 +21,8 @@ function useBinding<Values extends FieldValues, Output>(binding: Binding<Values,
   const { t } = useTranslation();
   const { field, fieldState } = useController(binding);
   const code = fieldState.error?.message;
-  const error = fieldState.error && t([`errors.${code}` as 'errors.invalid', 'errors.invalid']);
+  const error =
+    fieldState.error && t([`errors.${code}`, `serverErrors.${code}`, 'errors.invalid'] as 'errors.invalid'[]);
   return { ...field, error };
 }
 

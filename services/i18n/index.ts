@@ -16,7 +16,9 @@ const deviceLanguage = (): Language =>
 
 /** Loads the language chosen on this device, or else the device's own. */
 export async function startI18n(): Promise<void> {
-  const language = matchLanguage((await AsyncStorage.getItem(KEY)) ?? '') ?? deviceLanguage();
+  // Unreadable storage is reported by the session, which needs a language to do so.
+  const chosen = await AsyncStorage.getItem(KEY).catch(() => null);
+  const language = matchLanguage(chosen ?? '') ?? deviceLanguage();
   await i18next.use(initReactI18next).init(translationOptions(language, await loadMessages(language)));
 }
 

@@ -1,0 +1,1 @@
+export { Entrance as default } from '@/components/navigation/gate';

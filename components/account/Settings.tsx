@@ -1,0 +1,168 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { router } from 'expo-router';
+import Building from 'lucide-react-native/icons/building';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Gauge from 'lucide-react-native/icons/gauge';
+import LogOut from 'lucide-react-native/icons/log-out';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import SettingsIcon from 'lucide-react-native/icons/settings';
+import UserIcon from 'lucide-react-native/icons/user';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { attempt } from '@/components/ui/errors';
+import { FormSelect, FormText } from '@/components/ui/form';
+import { IconTile } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Page';
+import { StatusPill } from '@/components/ui/Pill';
+import { Columns, Section } from '@/components/ui/Section';
+import { toast } from '@/components/ui/toast';
+import { profileSchema } from '@/domain/accountRules';
+import { changedFields } from '@/domain/commands/edits';
+import { saveCompany } from '@/domain/commands/records';
+import { text } from '@/domain/fields';
+import { COMPANY_ID } from '@/domain/records';
+import { useDataset } from '@/hooks/useDataset';
+import { useFormDraft } from '@/hooks/useFormDraft';
+import { usePlaces } from '@/hooks/usePlaces';
+import { useMailDelivered, useReadOnly, useUser } from '@/hooks/useSession';
+import { changeProfile } from '@/services/account/profile';
+import { perform } from '@/services/store';
+import { CompanyLogo } from './CompanyLogo';
+import { LanguageSelect } from './LanguageSelect';
+import { SavedSignature } from './SavedSignature';
+import { SignOutDialog } from './SignOutDialog';
+import { useSyncSummary } from './useSyncSummary';
+
+const resolver = yupResolver(
+  profileSchema.pick(['name', 'country', 'timeZone']).shape({ company: text().trim() }),
+);
+
+function MoreSettings(): ReactElement {
+  const { t } = useTranslation();
+  const readOnly = useReadOnly();
+  const sync = useSyncSummary();
+  const [leaving, setLeaving] = useState(false);
+  return (
+    <Card className="overflow-hidden">
+      <ListRow
+        first
+        title={t('menu.riskLevels')}
+        leading={<IconTile icon={Gauge} />}
+        onPress={() => router.push('/settings/risk-levels')}
+      />
+      <ListRow
+        title={t('menu.team')}
+        leading={<IconTile icon={Users} />}
+        onPress={() => router.push('/settings/team')}
+      />
+      <ListRow
+        title={t('sync.title')}
+        leading={<IconTile icon={RefreshCw} />}
+        trailing={<StatusPill {...sync} />}
+        onPress={() => router.push('/settings/sync')}
+      />
+      <ListRow
+        title={t('settings.subscription')}
+        leading={<IconTile icon={CreditCard} />}
+        trailing={
+          <StatusPill
+            label={t(readOnly ? 'status.expired' : 'settings.active')}
+            tone={readOnly ? 'overdue' : 'valid'}
+          />
+        }
+      />
+      <ListRow
+        title={t('signOut.title')}
+        leading={<IconTile icon={LogOut} tone="neutral" />}
+        onPress={() => setLeaving(true)}
+      />
+      {leaving && <SignOutDialog onClose={() => setLeaving(false)} />}
+    </Card>
+  );
+}
+
+export function Settings(): ReactElement {
+  const { t } = useTranslation();
+  const user = useUser();
+  const readOnly = useReadOnly();
+  const mailDelivered = useMailDelivered();
+  const company = useDataset().get('company', COMPANY_ID);
+  const { countries, timeZones } = usePlaces();
+  const { name, country, timeZone } = user;
+  const saved = { name, country, timeZone, company: company?.name ?? '' };
+  const form = useForm({ resolver, values: saved, resetOptions: { keepDirtyValues: true } });
+  const clearDraft = useFormDraft('settings', form);
+  const { control, formState } = form;
+
+  const save = form.handleSubmit((values) =>
+    attempt(async () => {
+      const { company: companyName, ...profile } = changedFields(saved, values);
+      if (Object.keys(profile).length > 0) await changeProfile(profile);
+      if (companyName !== undefined) await perform(saveCompany({ name: companyName }));
+      await clearDraft();
+      form.reset(values, { keepDirtyValues: false });
+      toast(t('common.saved'));
+    }),
+  );
+
+  const zones = [...new Set([...timeZones, 'UTC', timeZone])].map((value) => ({
+    value,
+    label: value.replaceAll('_', ' '),
+  }));
+  return (
+    <Page
+      title={t('menu.settings')}
+      subtitle={user.email}
+      icon={SettingsIcon}
+      footer={
+        formState.isDirty && (
+          <Button
+            label={t('common.save')}
+            className="grow md:grow-0"
+            busy={formState.isSubmitting}
+            onPress={save}
+          />
+        )
+      }
+    >
+      {!mailDelivered && <Notice tone="upcoming" message={t('settings.mailNotDelivered')} />}
+      <Section title={t('settings.profile')} icon={UserIcon}>
+        <Columns>
+          <FormText control={control} name="name" label={t('fields.name')} autoComplete="name" />
+          <LanguageSelect onChosen={(language) => changeProfile({ language })} />
+        </Columns>
+        <Columns>
+          <FormSelect control={control} name="country" label={t('settings.country')} options={countries} />
+          <FormSelect
+            control={control}
+            name="timeZone"
+            label={t('settings.timeZone')}
+            hint={user.role === 'owner' ? t('settings.timeZoneHint') : undefined}
+            options={zones}
+          />
+        </Columns>
+        <SavedSignature />
+      </Section>
+      <Section title={t('kind.company')} icon={Building}>
+        <Columns>
+          <FormText
+            control={control}
+            name="company"
+            label={t('kind.company')}
+            hint={t('settings.companyHint')}
+            autoComplete="organization"
+            disabled={readOnly}
+          />
+          <CompanyLogo logoKey={company?.logo?.key} />
+        </Columns>
+      </Section>
+      <MoreSettings />
+    </Page>
+  );
+}
