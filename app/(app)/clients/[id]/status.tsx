@@ -1,0 +1,1 @@
+export { ClientStatusScreen as default } from '@/components/panel/detail/ClientStatusScreen';

@@ -1,0 +1,125 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { dateOf, type Day } from '@/domain/dates';
+import { riskLevelsOf } from '@/domain/findings';
+import { NO_WORK_FILTER } from '@/domain/panel/address';
+import { outlookOf, type Outlook as Figures } from '@/domain/panel/outlook';
+import type { ClientSummary } from '@/domain/panel/summary';
+import type { WorkFilter } from '@/domain/panel/worklist';
+import { useDataset } from '@/hooks/useDataset';
+import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
+import { useWidth } from '@/hooks/useWidth';
+import type { ChangePanel } from './usePanelState';
+
+type Choose = (filter: WorkFilter) => void;
+
+function Weeks({ weeks, chosen, choose }: { weeks: Figures['weeks']; chosen?: Day; choose: Choose }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { phone } = useWidth();
+  const months = useMemo(() => new Intl.DateTimeFormat(format.locale, { month: 'short' }), [format]);
+  const most = Math.max(1, ...weeks.map(({ count }) => count));
+  const figure = (count: number) => (count < 1000 ? format.number(count) : `${Math.round(count / 1000)}k`);
+  // On a phone, twelve columns would be too narrow for a thumb.
+  return (phone ? [weeks.slice(0, 6), weeks.slice(6)] : [weeks]).map((line) => (
+    <View key={line[0]?.start} className="grow flex-row">
+      {line.map(({ start, count }, index) => {
+        const label = t('panel.week', { date: format.day(start) });
+        const newMonth = line[index - 1]?.start.slice(0, 7) !== start.slice(0, 7);
+        return (
+          <Pressable
+            key={start}
+            role="button"
+            aria-label={t('panel.figure', { label, value: format.number(count) })}
+            aria-pressed={start === chosen}
+            onPress={() => choose(start === chosen ? {} : { week: start })}
+            className={`ring-inside flex-1 items-center rounded-lg pb-1 pt-6 hover:bg-brand-tint active:bg-brand-edge ${start === chosen ? 'bg-brand-tint' : ''}`}
+          >
+            <View className="min-h-20 w-full grow border-b border-hairline md:min-h-28">
+              <View
+                className={`absolute bottom-0 w-3/5 max-w-10 self-center rounded-t ${!chosen || start === chosen ? 'bg-brand' : 'bg-slate-400'}`}
+                style={{ height: `${(100 * count) / most}%` }}
+              />
+              <Text
+                variant="label"
+                className="absolute w-full pb-1 text-center text-ink"
+                style={{ bottom: `${(100 * count) / most}%` }}
+              >
+                {figure(count)}
+              </Text>
+            </View>
+            <Text variant="caption" className="pt-1.5">
+              {Number(start.slice(8))}
+            </Text>
+            <Text variant="label" className="min-h-4 web:whitespace-nowrap">
+              {newMonth ? months.format(dateOf(start)) : ''}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  ));
+}
+
+function Risks({ risks, chosen, choose }: { risks: Figures['risks']; chosen?: string; choose: Choose }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const most = Math.max(1, ...risks.values());
+  return [...riskLevelsOf(useDataset())].reverse().map(({ id, label, color }) => {
+    const count = risks.get(id) ?? 0;
+    return (
+      <Pressable
+        key={id}
+        role="button"
+        aria-label={t('panel.figure', { label, value: format.number(count) })}
+        aria-pressed={id === chosen}
+        onPress={() => choose(id === chosen ? {} : { status: 'open', risk: id })}
+        className={`ring-inside min-h-11 flex-row items-center gap-3 rounded-lg px-2 hover:bg-brand-tint active:bg-brand-edge ${id === chosen ? 'bg-brand-tint' : ''}`}
+      >
+        <Text className="w-1/4 font-medium">{label}</Text>
+        <View className="h-3 flex-1 flex-row overflow-hidden rounded-full bg-neutral-fill">
+          <View
+            className="rounded-full"
+            style={{ width: `${(100 * count) / most}%`, backgroundColor: color }}
+          />
+        </View>
+        <View className="min-w-11 items-end">
+          <Text variant="strong">{format.number(count)}</Text>
+        </View>
+      </Pressable>
+    );
+  });
+}
+
+interface Props extends Pick<WorkFilter, 'week' | 'risk'> {
+  summaries: readonly ClientSummary[];
+  change: ChangePanel;
+}
+
+/** What lies ahead across all clients. Pressing a bar lists its items in the worklist. */
+export const Outlook = memo(function Outlook({ summaries, week, risk, change }: Props): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { weeks, risks } = useMemo(() => outlookOf(summaries, today), [summaries, today]);
+  const choose: Choose = (filter) => change({ ...NO_WORK_FILTER, ...filter, view: 'worklist' });
+  return (
+    <View className="grow gap-4">
+      <Card className="grow gap-2 p-2 pt-4">
+        <Text variant="subheading" level={2} className="px-2">
+          {t('panel.weeks')}
+        </Text>
+        <Weeks weeks={weeks} chosen={week} choose={choose} />
+      </Card>
+      <Card className="p-2 pt-4">
+        <Text variant="subheading" level={2} className="px-2 pb-2">
+          {t('panel.byRisk')}
+        </Text>
+        <Risks risks={risks} chosen={risk} choose={choose} />
+      </Card>
+    </View>
+  );
+});

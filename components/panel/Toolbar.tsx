@@ -1,0 +1,41 @@
+import type { ReactElement, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type TextInput } from 'react-native';
+import { Chips } from '@/components/ui/Chips';
+import { SearchBox } from '@/components/ui/SearchBox';
+import { VIEWS, type PanelState } from '@/domain/panel/address';
+import { useWidth } from '@/hooks/useWidth';
+import type { ChangePanel } from './usePanelState';
+
+interface Props {
+  state: PanelState;
+  change: ChangePanel;
+  searchRef: Ref<TextInput>;
+}
+
+/** Chooses the list and searches it. From 1024 px the outlook stands beside the list instead. */
+export function Toolbar({ state: { view, q, text = '' }, change, searchRef }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { phone, desktop } = useWidth();
+  const views = VIEWS.filter((one) => one !== 'outlook' || !desktop);
+  return (
+    <View className="gap-3 md:flex-row md:items-center">
+      <Chips
+        label={t('menu.panel')}
+        options={views.map((value) => ({ value, label: t(`panel.views.${value}`) }))}
+        value={view}
+        fill={phone}
+        onChange={(chosen) => change({ view: chosen })}
+      />
+      {view !== 'outlook' && (
+        <SearchBox
+          ref={searchRef}
+          label={t(view === 'clients' ? 'panel.searchClients' : 'panel.searchItems')}
+          value={view === 'clients' ? q : text}
+          onChangeText={(typed) => change(view === 'clients' ? { q: typed } : { text: typed }, 'passing')}
+          className="md:min-w-56 md:flex-1"
+        />
+      )}
+    </View>
+  );
+}

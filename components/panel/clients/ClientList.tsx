@@ -1,0 +1,92 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+import { SelectControl } from '@/components/ui/controls/SelectControl';
+import { COLUMNS, directionOf, type Sort } from '@/domain/panel/clientList';
+import type { ClientSummary } from '@/domain/panel/summary';
+import { keyRegion } from '../keyMarks';
+import { LIST_WINDOW, type ListProps } from '../lists';
+import { NoMatch } from '../NoMatch';
+import type { ChangePanel } from '../usePanelState';
+import { useShortDay } from '../useShortDay';
+import { ClientCard } from './ClientCard';
+import { ClientRow } from './ClientRow';
+import { ColumnHeads } from './ColumnHeads';
+import { columnLabels } from './columns';
+import { useClientRows } from './useClientRows';
+
+const ARROWS = { ascending: '↑', descending: '↓' };
+const keyOf = ({ client }: ClientSummary): string => client.id;
+
+function SortChoice({ sort, change }: { sort: Sort; change: ChangePanel }): ReactElement {
+  const { t } = useTranslation();
+  const byColumn = COLUMNS.flatMap((column) =>
+    ([column, `-${column}`] as const).map((value) => ({
+      value,
+      label: `${t(columnLabels[column])} ${ARROWS[directionOf(value, column)!]}`,
+    })),
+  );
+  return (
+    <SelectControl<Sort>
+      label={t('panel.sort')}
+      value={sort}
+      options={[{ value: 'urgency', label: t('panel.urgency') }, ...byColumn]}
+      onChange={(chosen) => change({ sort: chosen })}
+    />
+  );
+}
+
+/** One row per client: a table from 1024 px, cards below. */
+export function ClientList({ summaries, state, change, openClient, lead }: ListProps): ReactElement {
+  const { t } = useTranslation();
+  const shortDay = useShortDay();
+  const rows = useClientRows(summaries, state);
+  const list = useRef<FlatList<ClientSummary>>(null);
+  const Row = lead ? ClientCard : ClientRow;
+  const table = !lead;
+
+  useEffect(() => {
+    if (table) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [table, state.sort, state.q, state.attention]);
+
+  const noMatch = <NoMatch onClear={() => change({ q: '', attention: false })} />;
+  if (table && rows.length === 0) return noMatch;
+  return (
+    <View
+      {...(table && {
+        role: 'table',
+        'aria-label': t('panel.views.clients'),
+        'aria-rowcount': rows.length + 1,
+      })}
+      {...keyRegion('clients')}
+      className="flex-1"
+    >
+      {table && <ColumnHeads sort={state.sort} change={change} />}
+      <FlatList
+        {...LIST_WINDOW}
+        ref={list}
+        data={rows}
+        keyExtractor={keyOf}
+        className={table ? 'web:[scrollbar-gutter:stable] web:[scrollbar-width:thin]' : ''}
+        renderItem={({ item, index }) => (
+          <Row
+            summary={item}
+            index={index}
+            selected={item.client.id === state.client}
+            shortDay={shortDay}
+            onOpen={openClient}
+          />
+        )}
+        ListHeaderComponent={
+          lead && (
+            <View className="pb-3">
+              {lead}
+              {summaries.length > 1 && <SortChoice sort={state.sort} change={change} />}
+            </View>
+          )
+        }
+        ListEmptyComponent={noMatch}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { colors } from '@/config/theme';
+import { COLUMNS, directionOf, nextSort, type Sort } from '@/domain/panel/clientList';
+import type { ChangePanel } from '../usePanelState';
+import { columnLabels, columnWidths } from './columns';
+
+interface Props {
+  sort: Sort;
+  change: ChangePanel;
+}
+
+export const ColumnHeads = memo(function ColumnHeads({ sort, change }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View
+      role="row"
+      className="flex-row web:overflow-hidden web:[scrollbar-gutter:stable] web:[scrollbar-width:thin] border-y border-hairline bg-page"
+    >
+      {COLUMNS.map((column) => {
+        const direction = directionOf(sort, column);
+        const first = column === 'name';
+        return (
+          <View key={column} role="columnheader" aria-sort={direction} className={columnWidths[column]}>
+            <Pressable
+              role="button"
+              onPress={() => change({ sort: nextSort(sort, column) })}
+              className={`ring-inside min-h-12 grow justify-center py-2 hover:bg-neutral-fill active:bg-hairline ${first ? 'px-4' : 'items-center px-0.5'}`}
+            >
+              <Text
+                variant="label"
+                className={`max-w-full web:hyphens-auto ${first ? '' : 'text-center'} ${direction ? 'text-brand' : ''}`}
+              >
+                {t(columnLabels[column])}
+              </Text>
+              {direction && (
+                <View className={`absolute -bottom-0.5 ${first ? 'start-6' : ''}`}>
+                  <Icon
+                    icon={direction === 'ascending' ? ChevronUp : ChevronDown}
+                    size={14}
+                    color={colors.brand.DEFAULT}
+                  />
+                </View>
+              )}
+            </Pressable>
+          </View>
+        );
+      })}
+    </View>
+  );
+});

@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import FileDown from 'lucide-react-native/icons/file-down';
+import Mail from 'lucide-react-native/icons/mail';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ReminderWarning } from '@/components/reminders/ReminderWarning';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import type { Client } from '@/domain/records';
+
+function Line({ icon, text }: { icon: LucideIcon; text: string | null | undefined }): ReactElement | null {
+  if (!text) return null;
+  return (
+    <View className="flex-row gap-2">
+      <View className="pt-0.5">
+        <Icon icon={icon} size={16} />
+      </View>
+      <Text variant="soft" selectable className="flex-1">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+export function EditClient({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <IconButton label={t('common.edit')} icon={Pencil} onPress={() => router.push(`/clients/${id}/edit`)} />
+  );
+}
+
+export function NewInspection({ id, large }: { id: string; large?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const press = () => router.push(`/inspections/new?client=${id}`);
+  return <Button label={t('create.inspection')} large={large} className="grow" onPress={press} />;
+}
+
+interface Props {
+  client: Client;
+  /** Leaves "New inspection" to the screen's footer. */
+  withFooter?: boolean;
+}
+
+/** How to reach a client, and the ways on from its detail. */
+export const ClientContact = memo(function ClientContact({ client, withFooter }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { id, note, contactEmail } = client;
+  return (
+    <View className={`gap-3 px-4 pb-4 ${withFooter ? 'pt-4' : ''}`}>
+      {!!(note || contactEmail) && (
+        <View className="gap-1">
+          <Line icon={MapPin} text={note} />
+          <Line icon={Mail} text={contactEmail} />
+        </View>
+      )}
+      <ReminderWarning client={client} />
+      <View className="flex-row flex-wrap gap-2">
+        {!withFooter && <NewInspection id={id} />}
+        <Button
+          label={t('clients.file')}
+          variant="secondary"
+          className="grow"
+          onPress={() => router.push(`/clients/${id}`)}
+        />
+        <Button
+          label={t('panel.compliance')}
+          aria-label={t('clients.compliance')}
+          icon={FileDown}
+          variant="secondary"
+          className="grow"
+          onPress={() => router.push(`/clients/${id}/compliance`)}
+        />
+      </View>
+    </View>
+  );
+});

@@ -1,0 +1,9 @@
+import type { Params } from '@/domain/panel/address';
+
+/** Makes the next change of the address a step that Back undoes. A phone's Back leaves the screen instead. */
+export function beginStep(): void {}
+
+/** Calls `restore` when Back or Forward leads to another state of the panel. Returns how to stop. */
+export const followSteps =
+  (_restore: (params: Params) => void): (() => void) =>
+  () => {};

@@ -1,0 +1,43 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import type { Finding } from '@/domain/records';
+import { FollowUpDialog, type FollowUpStep } from './FollowUpDialog';
+
+interface Props {
+  /** In their current state. */
+  findings: readonly Finding[];
+  onStored?: () => void;
+  /** More buttons for the same row. */
+  children?: ReactNode;
+}
+
+/** Closes, reopens, postpones or reassigns findings, leaving their reports as they are. */
+export function FollowUpActions({ findings, onStored, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [step, setStep] = useState<FollowUpStep>();
+  const allDone = findings.every(({ status }) => status === 'done');
+  const steps: FollowUpStep[] = allDone ? ['reopen'] : ['markDone', 'move', 'reassign'];
+  return (
+    <View className="shrink flex-row flex-wrap gap-2">
+      {steps.map((one, index) => (
+        <Button
+          key={one}
+          label={t(`followUp.${one}`)}
+          variant={index === 0 ? 'primary' : 'secondary'}
+          onPress={() => setStep(one)}
+        />
+      ))}
+      {children}
+      {step && (
+        <FollowUpDialog
+          step={step}
+          findings={findings}
+          onStored={onStored}
+          onClose={() => setStep(undefined)}
+        />
+      )}
+    </View>
+  );
+}

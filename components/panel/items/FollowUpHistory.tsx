@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { followUpsOf } from '@/domain/findings';
+import type { FollowUp } from '@/domain/records';
+import { useDataset } from '@/hooks/useDataset';
+import { useFormat } from '@/hooks/useFormat';
+
+/** Who changed what about a finding since it was recorded, newest first. Nothing while there is none. */
+export function FollowUpHistory({ findingId }: { findingId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const data = useDataset();
+  const followUps = followUpsOf(data, findingId).reverse();
+  if (followUps.length === 0) return null;
+
+  const changesOf = ({ status, deadline, responsible, riskLevelId }: FollowUp): string[] =>
+    (
+      [
+        ['status', status && t(`status.${status}`)],
+        ['deadline', deadline && format.day(deadline)],
+        ['responsible', responsible],
+        ['risk', riskLevelId && (data.get('riskLevel', riskLevelId)?.label ?? t('editor.deleted'))],
+      ] as const
+    ).flatMap(([field, value]) =>
+      value === undefined
+        ? []
+        : t('panel.figure', { label: t(`fields.${field}`), value: value || t('common.none') }),
+    );
+
+  return (
+    <View className="gap-2">
+      <Text variant="label">{t('followUp.history')}</Text>
+      {followUps.map((one) => (
+        <View key={one.id} className="border-s-2 border-slate-300 ps-3">
+          {changesOf(one).map((change) => (
+            <Text key={change} className="font-medium">
+              {change}
+            </Text>
+          ))}
+          {!!one.note && <Text>{one.note}</Text>}
+          <Text variant="caption">{[format.instant(one.updatedAt), one.by].filter(Boolean).join(' · ')}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,94 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { kindIcons } from '@/components/clients/kinds';
+import { Thumbnail } from '@/components/photos/Thumbnail';
+import { Icon } from '@/components/ui/Icon';
+import { RiskPill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { photosOf, printKeyOf } from '@/domain/findings';
+import { detailOf, personOf, titleOf } from '@/domain/panel/worklist';
+import type { Item } from '@/domain/status';
+import { useDataset } from '@/hooks/useDataset';
+import { keyRow, keyScope } from '../keyMarks';
+import type { OpenClient } from '../lists';
+import { DuePill } from './DuePill';
+import { ItemDetails } from './ItemDetails';
+import { MainAction } from './MainAction';
+
+const icons = { ...kindIcons, finding: ClipboardList };
+
+interface Props {
+  item: Item;
+  index: number;
+  /** Given in lists that span clients: the row then names its client and leads to it. */
+  openClient?: OpenClient;
+  /** With room for the pills beside the text and a label on the main action. */
+  wide?: boolean;
+  /** Before the row: a checkbox. */
+  leading?: ReactNode;
+}
+
+/** One finding, document, device or qualification. Pressing it opens it in place. */
+export const ItemRow = memo(function ItemRow({
+  item,
+  index,
+  openClient,
+  wide,
+  leading,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const data = useDataset();
+  const [open, setOpen] = useState(false);
+  const finding = item.kind === 'finding' ? item.record : undefined;
+  const photo = finding && photosOf(data, finding)[0];
+  const risk = data.get('riskLevel', finding?.riskLevelId);
+  const facts = [
+    openClient && data.get('client', item.record.clientId)?.name,
+    t(`kind.${item.kind}`),
+    personOf(item) || detailOf(item),
+  ];
+  const pills = (
+    <View className={wide ? 'max-w-[30%] items-end gap-1' : 'flex-row flex-wrap gap-1.5 pt-1'}>
+      <DuePill item={item} />
+      {risk && <RiskPill label={risk.label} color={risk.color} />}
+    </View>
+  );
+  return (
+    <View {...keyScope} className={`border-b border-hairline ${open ? 'bg-page' : 'bg-card'}`}>
+      <View className="flex-row items-center pe-3 hover:bg-page">
+        {leading}
+        <Pressable
+          role="button"
+          aria-expanded={open}
+          onPress={() => setOpen(!open)}
+          {...keyRow(item.record.id, index)}
+          className={`ring-inside flex-1 flex-row items-center gap-3 py-2.5 pe-3 active:bg-brand-tint ${leading ? '' : 'ps-4'}`}
+        >
+          <View className={leading && !wide ? 'hidden sm:flex' : ''}>
+            {photo ? (
+              <Thumbnail fileKey={printKeyOf(photo)} size={48} />
+            ) : (
+              <View className="h-12 w-12 items-center justify-center rounded-lg bg-neutral-fill">
+                <Icon icon={icons[item.kind]} size={20} />
+              </View>
+            )}
+          </View>
+          <View className="flex-1 gap-0.5">
+            <Text variant="strong" numberOfLines={open ? undefined : 3}>
+              {titleOf(item) || t('common.untitled')}
+            </Text>
+            <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
+            {!wide && pills}
+          </View>
+          {wide && pills}
+        </Pressable>
+        <View className={wide ? 'w-44' : ''}>
+          <MainAction item={item} compact={!wide} />
+        </View>
+      </View>
+      {open && <ItemDetails item={item} compact={!wide} openClient={openClient} />}
+    </View>
+  );
+});

@@ -1,0 +1,36 @@
+import { plusDays, type Day } from '../dates';
+import type { ClientSummary } from './summary';
+
+const WEEKS = 12;
+
+export interface Outlook {
+  /** Twelve spans of seven days, the first beginning today. */
+  weeks: { start: Day; count: number }[];
+  /** Open findings by the id of their risk level. */
+  risks: Map<string, number>;
+}
+
+/** One client's part of the outlook. A summary is of one day, so its part never goes stale. */
+const parts = new WeakMap<ClientSummary, { weeks: number[]; risks: string[] }>();
+
+export function outlookOf(summaries: readonly ClientSummary[], today: Day): Outlook {
+  const days = Array.from({ length: WEEKS * 7 }, (_, offset) => plusDays(today, offset));
+  const weekOf = new Map<Day | null, number>(days.map((day, offset) => [day, Math.floor(offset / 7)]));
+  const weeks = Array.from({ length: WEEKS }, (_, week) => ({ start: days[week * 7]!, count: 0 }));
+  const risks = new Map<string, number>();
+  for (const summary of summaries) {
+    let part = parts.get(summary);
+    if (!part) {
+      parts.set(summary, (part = { weeks: [], risks: [] }));
+      for (const item of summary.items) {
+        if (item.urgency === 'done') continue;
+        const week = weekOf.get(item.due);
+        if (week !== undefined) part.weeks.push(week);
+        if (item.kind === 'finding') part.risks.push(item.record.riskLevelId);
+      }
+    }
+    for (const week of part.weeks) weeks[week]!.count++;
+    for (const id of part.risks) risks.set(id, (risks.get(id) ?? 0) + 1);
+  }
+  return { weeks, risks };
+}
