@@ -2,6 +2,6 @@ const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push('wasm', 'woff2');
+config.resolver.assetExts.push('wasm', 'woff2', 'min.mjs');
 
 module.exports = withNativeWind(config, { input: './config/global.css', inlineRem: 16 });

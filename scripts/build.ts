@@ -92,7 +92,7 @@ async function buildWeb(): Promise<void> {
 
   await Promise.all(
     filesIn(folder)
-      .filter((file) => /\.(js|css|html|json|svg|ttf|wasm)$/.test(file))
+      .filter((file) => /\.(m?js|css|html|json|svg|ttf|wasm)$/.test(file))
       .map(precompress),
   );
   rmSync('dist/web', { recursive: true, force: true });
