@@ -8,6 +8,7 @@ import { cleanEmail, email, text } from './fields';
 import { splitTags } from './library';
 import { isSame } from './merge';
 import { schemas, type Client, type Entity, type Marker, type Records } from './records';
+import { nextReview } from './status';
 
 /** How one kind of record is edited: what its form holds as typed, and what that means for the record. */
 export interface RecordForm<E extends Entity, Values> {
@@ -103,6 +104,12 @@ export const deviceForm: RecordForm<
   }),
   save: (id, fields) => save('device', id, fields),
 };
+
+/** The next review by what the form holds, once that is enough to tell. */
+export function nextReviewOf({ lastReview, cycleMonths }: (typeof deviceForm)['blank']): Day | null {
+  const known = schemas.device.pick(['lastReview', 'cycleMonths']).isValidSync({ lastReview, cycleMonths });
+  return known && lastReview ? nextReview({ lastReview, cycleMonths: Number(cycleMonths) }) : null;
+}
 
 export const qualificationForm: RecordForm<
   'qualification',

@@ -15,8 +15,8 @@ const toneOf: Record<ReturnType<typeof statusName>, Tone> = {
 };
 
 /** The status of a finding, document, device or qualification. */
-export function ItemBadge({ item }: { item: Item }): ReactElement {
+export function ItemBadge({ item }: { item: Pick<Item, 'kind' | 'urgency'> }): ReactElement {
   const { t } = useTranslation();
-  const name = statusName(item);
+  const name = statusName(item as Item);
   return <StatusPill label={t(`status.${name}`)} tone={toneOf[name]} />;
 }

@@ -5,10 +5,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Map from 'lucide-react-native/icons/map';
 import Wrench from 'lucide-react-native/icons/wrench';
-
-/** What a client file holds, in the order of its tabs. */
-export const FILE_KINDS = ['inspection', 'document', 'device', 'qualification', 'plan'] as const;
-export type FileKind = (typeof FILE_KINDS)[number];
+import type { FileKind } from '@/domain/clientFile';
 
 export const kindIcons = {
   client: Building,
@@ -19,7 +16,7 @@ export const kindIcons = {
   plan: Map,
 };
 
-export const editorHref = (kind: FileKind, id: string): Href => `/${kind}s/${id}`;
+export const editorHref = (kind: FileKind, id: string): `/${string}` => `/${kind}s/${id}`;
 
 export const fileHref = (clientId: string | undefined, kind: FileKind): Href =>
   clientId ? `/clients/${clientId}?tab=${kind}s` : '/';

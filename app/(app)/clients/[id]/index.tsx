@@ -1,0 +1,1 @@
+export { ClientFile as default } from '@/components/clients/ClientFile';

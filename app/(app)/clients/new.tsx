@@ -1,0 +1,1 @@
+export { ClientEditor as default } from '@/components/clients/ClientEditor';

@@ -1,0 +1,1 @@
+export { DeviceEditor as default } from '@/components/clients/DeviceEditor';

@@ -1,0 +1,1 @@
+export { DocumentEditor as default } from '@/components/clients/DocumentEditor';

@@ -1,0 +1,1 @@
+export { PlanWizard as default } from '@/components/plans/PlanWizard';

@@ -1,0 +1,1 @@
+export { QualificationEditor as default } from '@/components/clients/QualificationEditor';

@@ -1,0 +1,1 @@
+export { RiskLevels as default } from '@/components/risk/RiskLevels';

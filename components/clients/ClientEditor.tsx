@@ -1,0 +1,60 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReminderWarning } from '@/components/reminders/ReminderWarning';
+import { FormChips, FormText } from '@/components/ui/form';
+import { Columns, Section } from '@/components/ui/Section';
+import { clientForm } from '@/domain/forms';
+import { EditorPage } from './EditorPage';
+import { kindIcons } from './kinds';
+import { useDeleteClient } from './useDeleteClient';
+import { useEditor } from './useEditor';
+
+export function ClientEditor(): ReactElement {
+  const { t } = useTranslation();
+  const { id = 'new' } = useLocalSearchParams<{ id?: string }>();
+  const editor = useEditor(clientForm, { id });
+  const deleteClient = useDeleteClient();
+  const { control } = editor.form;
+  return (
+    <EditorPage
+      editor={editor}
+      kind="client"
+      icon={kindIcons.client}
+      back={editor.isNew ? '/' : `/clients/${id}`}
+      onSaved={editor.isNew ? () => router.dismissTo(`/?client=${editor.id}`) : undefined}
+      onDelete={() => deleteClient(id)}
+      onDeleted={() => router.dismissTo('/')}
+    >
+      <Section title={t('editor.details')} icon={kindIcons.client}>
+        <Columns>
+          <FormText control={control} name="name" label={t('fields.name')} autoCapitalize="words" />
+          <FormText
+            control={control}
+            name="contactEmail"
+            label={t('clients.contactEmail')}
+            inputMode="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+        </Columns>
+        <FormText control={control} name="note" label={t('clients.note')} multiline />
+      </Section>
+      <Section title={t('clients.reminders')} icon={Bell}>
+        <FormChips
+          control={control}
+          name="reminderTo"
+          label={t('clients.reminderTo')}
+          hint={t('clients.reminderHint')}
+          options={[
+            { value: 'self', label: t('clients.recipients.self') },
+            { value: 'client', label: t('fields.client') },
+            { value: 'both', label: t('clients.recipients.both') },
+          ]}
+        />
+        <ReminderWarning client={editor.values} />
+      </Section>
+    </EditorPage>
+  );
+}

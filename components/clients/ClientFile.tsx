@@ -1,0 +1,96 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import FileDown from 'lucide-react-native/icons/file-down';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { NotFound } from '@/components/navigation/NotFound';
+import { ReminderWarning } from '@/components/reminders/ReminderWarning';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Empty } from '@/components/ui/Empty';
+import { Page } from '@/components/ui/Page';
+import { Tabs } from '@/components/ui/Tabs';
+import { FILE_KINDS, fileEntries } from '@/domain/clientFile';
+import { useDataset } from '@/hooks/useDataset';
+import { useToday } from '@/hooks/useToday';
+import { useWidth } from '@/hooks/useWidth';
+import { FileRow } from './FileRow';
+import { editorHref, kindIcons } from './kinds';
+
+/** All that is kept for one client, a tab for each kind. */
+export function ClientFile(): ReactElement {
+  const { t } = useTranslation();
+  const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
+  const { phone } = useWidth();
+  const data = useDataset();
+  const today = useToday();
+  const kind = FILE_KINDS.find((one) => `${one}s` === tab) ?? 'inspection';
+  const entries = useMemo(() => fileEntries(data, id, kind, today), [data, id, kind, today]);
+  const client = data.get('client', id);
+  if (!client) return <NotFound />;
+
+  const create = (
+    <Button
+      label={t(kind === 'inspection' ? 'inspection.new' : `create.${kind}`)}
+      icon={Plus}
+      className="grow md:grow-0"
+      onPress={() => router.push(`${editorHref(kind, 'new')}?client=${id}`)}
+    />
+  );
+  const actions = (
+    <>
+      <Button
+        label={t('common.edit')}
+        icon={Pencil}
+        variant="secondary"
+        onPress={() => router.push(`/clients/${id}/edit`)}
+      />
+      <Button
+        label={t('clients.compliance')}
+        icon={FileDown}
+        variant="secondary"
+        onPress={() => router.push(`/clients/${id}/compliance`)}
+      />
+      {!phone && entries.length > 0 && create}
+    </>
+  );
+  return (
+    <Page
+      title={client.name}
+      subtitle={[client.contactEmail, client.note.replace(/\s*\n\s*/g, ', ')].filter(Boolean).join(' · ')}
+      icon={kindIcons.client}
+      back={`/?client=${id}`}
+      actions={actions}
+      footer={phone && entries.length > 0 && create}
+      scroll={false}
+    >
+      <ReminderWarning client={client} />
+      <Card className="shrink overflow-hidden">
+        <Tabs
+          label={t('clients.file')}
+          value={kind}
+          onChange={(next) => router.setParams({ tab: `${next}s` })}
+          options={FILE_KINDS.map((value) => ({
+            value,
+            label: t(`kinds.${value}`),
+            icon: phone ? undefined : kindIcons[value],
+            count: data.where(value, 'clientId', id).length || undefined,
+          }))}
+        />
+        <FlatList
+          key={kind}
+          data={entries}
+          keyExtractor={(entry) => entry.record.id}
+          renderItem={({ item, index }) => <FileRow entry={item} first={index === 0} />}
+          ListEmptyComponent={
+            <Empty icon={kindIcons[kind]} title={t('clients.empty')} hint={t(`clients.emptyHint.${kind}`)}>
+              {create}
+            </Empty>
+          }
+        />
+      </Card>
+    </Page>
+  );
+}

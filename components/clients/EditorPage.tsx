@@ -1,0 +1,82 @@
+import type { Href } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NotFound } from '@/components/navigation/NotFound';
+import { Button, IconButton } from '@/components/ui/Button';
+import { goBack } from '@/components/ui/goBack';
+import { Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Page';
+import { useDataset } from '@/hooks/useDataset';
+import type { Editor } from './useEditor';
+
+interface Props<Values extends object> {
+  editor: Editor<Values>;
+  kind: 'client' | 'document' | 'device' | 'qualification' | 'plan' | 'findingTemplate';
+  icon: LucideIcon;
+  /** The list that the record is in. */
+  back: Href;
+  /** Asks, deletes, and resolves to whether it did. */
+  onDelete: () => Promise<boolean>;
+  /** Where to go afterwards, if not back. */
+  onDeleted?: () => void;
+  onSaved?: () => void;
+  /** In place of Cancel and Save. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame that the editors share: heading, delete, unsaved input, cancel and save. */
+export function EditorPage<Values extends object>(props: Props<Values>): ReactElement {
+  const { editor, kind, icon, back, onDelete, footer, children } = props;
+  const { t } = useTranslation();
+  const client = useDataset().get('client', editor.clientId);
+  if (!editor.found) return <NotFound />;
+
+  const leave = () => goBack(back);
+  const { onSaved = leave, onDeleted = leave } = props;
+  const remove = async () => {
+    if (!(await onDelete())) return;
+    editor.forget();
+    onDeleted();
+  };
+  const buttons = (
+    <>
+      <Button
+        label={t('common.cancel')}
+        variant="secondary"
+        onPress={async () => (await editor.discard()) && leave()}
+      />
+      <Button
+        label={t('common.save')}
+        icon={Check}
+        busy={editor.saving}
+        className="grow md:min-w-32 md:grow-0"
+        onPress={async () => (await editor.save()) && onSaved()}
+      />
+    </>
+  );
+  return (
+    <Page
+      title={t(editor.isNew ? `create.${kind}` : `kind.${kind}`)}
+      subtitle={client?.name}
+      icon={icon}
+      back={back}
+      actions={
+        !editor.isNew && (
+          <IconButton label={t('common.delete')} icon={Trash} variant="danger" onPress={remove} />
+        )
+      }
+      footer={footer ?? buttons}
+    >
+      {editor.restored && (
+        <Notice message={t('editor.restored')}>
+          <Button label={t('editor.discard')} variant="secondary" onPress={editor.discard} />
+        </Notice>
+      )}
+      {children}
+    </Page>
+  );
+}

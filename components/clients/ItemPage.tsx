@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReminderWarning } from '@/components/reminders/ReminderWarning';
+import { Section } from '@/components/ui/Section';
+import { remove } from '@/domain/commands/records';
+import { isDay, type Day } from '@/domain/dates';
+import { urgencyOf } from '@/domain/status';
+import { useDataset } from '@/hooks/useDataset';
+import { useToday } from '@/hooks/useToday';
+import { EditorPage } from './EditorPage';
+import { ItemBadge } from './ItemBadge';
+import { fileHref, kindIcons } from './kinds';
+import { useDelete } from './useDelete';
+import type { Editor } from './useEditor';
+
+interface Props<Values extends object> {
+  editor: Editor<Values>;
+  kind: 'document' | 'device' | 'qualification';
+  /** The stored record's name. */
+  name: string;
+  /** By the form's values, so that the badge follows the typing. */
+  due: Day | null;
+  children: ReactNode;
+}
+
+/** The editor of something that falls due: its fields, its status and its reminders. */
+export function ItemPage<Values extends object>(props: Props<Values>): ReactElement {
+  const { editor, kind, name, due, children } = props;
+  const { t } = useTranslation();
+  const today = useToday();
+  const askAndDelete = useDelete();
+  const client = useDataset().get('client', editor.clientId);
+  const badge = !!due && isDay(due) && <ItemBadge item={{ kind, urgency: urgencyOf(kind, due, today) }} />;
+  return (
+    <EditorPage
+      editor={editor}
+      kind={kind}
+      icon={kindIcons[kind]}
+      back={fileHref(editor.clientId, kind)}
+      onDelete={() => askAndDelete(name, remove(kind, editor.id))}
+    >
+      <Section title={t('editor.details')} icon={kindIcons[kind]} action={badge}>
+        {children}
+      </Section>
+      {client && <ReminderWarning client={client} />}
+    </EditorPage>
+  );
+}

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { confirm } from '@/components/ui/confirm';
+import { useAction } from '@/components/ui/useAction';
+import type { Command } from '@/domain/commands/edits';
+
+const NAME_LENGTH = 60;
+
+const shortened = (name: string): string => {
+  const letters = [...name.replace(/\s+/g, ' ')];
+  return letters.length > NAME_LENGTH ? `${letters.slice(0, NAME_LENGTH).join('')}…` : letters.join('');
+};
+
+/** Asks before running a delete, naming the record and what goes with it. Resolves to whether it ran. */
+export function useDelete(): (name: string, command: Command, losses?: string[]) => Promise<boolean> {
+  const { t } = useTranslation();
+  const run = useAction();
+  return async (name, command, losses = []) =>
+    (await confirm({
+      title: t('editor.deleteTitle', { name: shortened(name) }),
+      message: [...losses, t('editor.deleteHint')].join('\n\n'),
+      action: t('common.delete'),
+      danger: true,
+    })) && run(command, { done: t('editor.deleted') });
+}

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { deleteClient } from '@/domain/commands/clients';
+import { isSigned } from '@/domain/seals';
+import { dataset } from '@/services/store';
+import { useDelete } from './useDelete';
+
+const PARTS = ['inspection', 'finding', 'document', 'device', 'qualification', 'plan'] as const;
+
+/** Asks, naming all that goes with the client, then deletes it. Resolves to whether it did. */
+export function useDeleteClient(): (id: string) => Promise<boolean> {
+  const { t } = useTranslation();
+  const askAndDelete = useDelete();
+  return (id) => {
+    const data = dataset();
+    const signed = data.where('inspection', 'clientId', id).filter((one) => isSigned(data, one.id)).length;
+    const parts = PARTS.flatMap((kind) => {
+      const amount = data.where(kind, 'clientId', id).length;
+      return amount > 0 ? `• ${t('clients.tally', { kind: t(`kinds.${kind}`), amount })}` : [];
+    });
+    return askAndDelete(data.get('client', id)?.name ?? '', deleteClient(id), [
+      ...(signed > 0 ? [t('clients.deleteSigned', { count: signed })] : []),
+      ...(parts.length > 0 ? [[t('clients.deleteWith'), ...parts].join('\n')] : []),
+    ]);
+  };
+}

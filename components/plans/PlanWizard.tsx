@@ -1,0 +1,119 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import FileDown from 'lucide-react-native/icons/file-down';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EditorPage } from '@/components/clients/EditorPage';
+import { fileHref, kindIcons } from '@/components/clients/kinds';
+import { useDelete } from '@/components/clients/useDelete';
+import { useEditor, type EditorParams } from '@/components/clients/useEditor';
+import { chooseImage } from '@/components/photos/choose';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Empty } from '@/components/ui/Empty';
+import { attempt } from '@/components/ui/errors';
+import { FormText } from '@/components/ui/form';
+import { Steps } from '@/components/ui/Steps';
+import { remove } from '@/domain/commands/records';
+import { planForm } from '@/domain/forms';
+import { isTooLong, MarkerList } from './MarkerList';
+import { PlanCanvas } from './PlanCanvas';
+import { useMarkers } from './useMarkers';
+
+const STEPS = ['plans.image', 'plans.markers', 'common.save', 'inspection.export'] as const;
+
+/** Pick an image, drop markers on it, save, export. The steps show what comes next. */
+export function PlanWizard(): ReactElement {
+  const { t } = useTranslation();
+  const editor = useEditor(planForm, useLocalSearchParams<EditorParams>());
+  const askAndDelete = useDelete();
+  const { file, markers } = editor.values;
+  const [selection, actions] = useMarkers(markers, (next) => editor.set('markers', next));
+  const [picking, setPicking] = useState(false);
+
+  async function choose(): Promise<void> {
+    setPicking(true);
+    await attempt(async () => {
+      const image = await chooseImage();
+      if (!image) return;
+      editor.set('file', image);
+      if (!editor.form.getValues('title')) editor.set('title', t('kind.plan'));
+    });
+    setPicking(false);
+  }
+
+  async function save(): Promise<boolean> {
+    const saved = await editor.save();
+    if (saved) router.setParams({ id: editor.id, client: undefined });
+    else if (markers.some(isTooLong)) actions.select(markers.findIndex(isTooLong));
+    return saved;
+  }
+
+  async function exportPdf(): Promise<void> {
+    if (!editor.dirty || (await save())) router.push(`/plans/${editor.id}/export`);
+  }
+
+  const footer = file && (
+    <>
+      <Button
+        label={t('common.save')}
+        icon={Check}
+        variant={editor.dirty ? 'primary' : 'secondary'}
+        busy={editor.saving}
+        className="grow md:min-w-32 md:grow-0"
+        onPress={save}
+      />
+      <Button
+        label={t('inspection.exportPdf')}
+        icon={FileDown}
+        variant={editor.dirty ? 'secondary' : 'primary'}
+        className="grow md:grow-0"
+        onPress={exportPdf}
+      />
+    </>
+  );
+  return (
+    <EditorPage
+      editor={editor}
+      kind="plan"
+      icon={kindIcons.plan}
+      back={fileHref(editor.clientId, 'plan')}
+      onDelete={() => askAndDelete(editor.stored.title, remove('plan', editor.id))}
+      footer={footer ?? false}
+    >
+      <Steps
+        steps={STEPS.map((key) => ({ label: t(key) }))}
+        current={!file ? 0 : markers.length === 0 ? 1 : editor.dirty ? 2 : 3}
+      />
+      {file ? (
+        <View className="gap-4 lg:flex-row lg:items-start">
+          <View className="lg:flex-1">
+            <PlanCanvas
+              key={file.remoteKey}
+              file={file}
+              markers={markers}
+              selected={selection?.index}
+              actions={actions}
+            >
+              <IconButton label={t('plans.replaceImage')} icon={ImagePlus} onPress={choose} />
+            </PlanCanvas>
+          </View>
+          <View className="gap-4 lg:w-80">
+            <MarkerList markers={markers} selection={selection} actions={actions} />
+            <Card className="p-4">
+              <FormText control={editor.form.control} name="title" label={t('fields.title')} />
+            </Card>
+          </View>
+        </View>
+      ) : (
+        <Card>
+          <Empty icon={kindIcons.plan} title={t('clients.emptyHint.plan')}>
+            <Button label={t('plans.chooseImage')} icon={ImagePlus} busy={picking} onPress={choose} />
+          </Empty>
+        </Card>
+      )}
+    </EditorPage>
+  );
+}
