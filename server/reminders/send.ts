@@ -1,0 +1,121 @@
+import { randomUUID } from 'node:crypto';
+import { instantAt, type Instant } from '@/domain/dates';
+import { COMPANY_ID, keyOf } from '@/domain/records';
+import type { Expiring, ExpiringKind } from '@/domain/reminders/job';
+import { retryAt } from '@/domain/reminders/schedule';
+import type { ReminderRow } from '../database/migrations/002-reminders';
+import type { Db } from '../database/tables';
+import { withTeam } from '../database/withTeam';
+import type { Deps } from '../deps';
+import { inChunks } from '../sync/ledger';
+import { catchUp, type Scope } from './follow';
+import { reminderMail, type Letter } from './mail';
+import { liveRecords } from './records';
+
+/** How long a process has a mail to itself. If it dies, another sends the mail after this time. */
+const LEASE = 10 * 60_000;
+
+/** What one mail's reminders have in common. */
+export type Envelope = Pick<ReminderRow, 'team_id' | 'client_id' | 'recipient' | 'message_id'>;
+
+export const dueEnvelopes = (db: Db, now: Instant): Promise<Envelope[]> =>
+  db
+    .selectFrom('reminders')
+    .select(['team_id', 'client_id', 'recipient', 'message_id'])
+    .distinct()
+    .where('send_at', '<=', now)
+    .execute();
+
+const inEnvelope = (db: Db, { team_id, client_id, recipient, message_id }: Envelope) =>
+  db
+    .updateTable('reminders')
+    .where('team_id', '=', team_id)
+    .where('client_id', '=', client_id)
+    .where('recipient', '=', recipient)
+    .where('message_id', message_id ? '=' : 'is', message_id);
+
+/** One that failed stays on show; one that was merely missed has nothing to tell. */
+async function giveUp(trx: Db, rows: ReminderRow[]): Promise<void> {
+  for (const ids of inChunks(rows.map(({ id }) => id))) {
+    await trx.deleteFrom('reminders').where('id', 'in', ids).where('state', '=', 'scheduled').execute();
+    await trx.updateTable('reminders').set({ send_at: null }).where('id', 'in', ids).execute();
+  }
+}
+
+/** Leases the envelope's due reminders. Undefined if none is left, as when another process came first. */
+async function claim(
+  { trx, teamId, owner, timetable, now }: Scope,
+  envelope: Envelope,
+  messageId: string,
+): Promise<(Letter & { attempts: number }) | undefined> {
+  const rows = await inEnvelope(trx, envelope)
+    .where('send_at', '<=', now)
+    .set({ message_id: messageId, send_at: instantAt(Date.parse(now) + LEASE) })
+    .returningAll()
+    .execute();
+  const today = timetable.dayAt(now);
+  const outdated = ({ due, notice, send_on }: ReminderRow) =>
+    timetable.isOutdated({ due, notice, sendOn: send_on }, now, today);
+  await giveUp(trx, rows.filter(outdated));
+  const current = rows.filter((row) => !outdated(row));
+  if (current.length === 0) return undefined;
+
+  const itemKey = (row: ReminderRow) => keyOf(row.item_type, row.item_id);
+  const [clientKey, companyKey] = [keyOf('client', envelope.client_id), keyOf('company', COMPANY_ID)];
+  const items = await liveRecords<ExpiringKind>(trx, teamId, current.map(itemKey));
+  const names = await liveRecords<'client' | 'company'>(trx, teamId, [clientKey, companyKey]);
+  return {
+    owner,
+    recipient: envelope.recipient,
+    client: names.get(clientKey)!.record.name,
+    company: names.get(companyKey)?.record.name ?? '',
+    items: current.map((row) => ({
+      ...({ kind: row.item_type, record: items.get(itemKey(row))!.record } as Expiring),
+      due: row.due,
+    })),
+    attempts: current[0]!.attempts + 1,
+  };
+}
+
+/** Sends one mail and records the outcome. Rejects if the mail was not accepted. */
+export async function sendEnvelope(
+  { db, clock, mailer }: Deps,
+  envelope: Envelope,
+  host: string,
+): Promise<void> {
+  const messageId = envelope.message_id ?? `<${randomUUID()}@${host}>`;
+  const letter = await withTeam(db, envelope.team_id, async (trx, team) =>
+    claim(await catchUp(trx, team, clock().toISOString()), envelope, messageId),
+  );
+  if (!letter) return;
+
+  const { attempts } = letter;
+  const record = (outcome: Partial<ReminderRow>) =>
+    withTeam(db, envelope.team_id, (trx) =>
+      inEnvelope(trx, { ...envelope, message_id: messageId })
+        .where('send_at', 'is not', null)
+        .set(outcome)
+        .execute(),
+    );
+  try {
+    await mailer.send({ ...(await reminderMail(letter)), messageId });
+  } catch (error) {
+    await record({ state: 'failed', attempts, send_at: retryAt(clock().toISOString(), attempts) });
+    throw error;
+  }
+  await record(
+    mailer.delivers
+      ? { state: 'sent', attempts, send_at: null }
+      : { state: 'scheduled', send_at: null, message_id: null },
+  );
+}
+
+/** Makes due again the reminders that were only written to disk while the server had no SMTP settings. */
+export async function releaseHeld(db: Db, now: Instant): Promise<void> {
+  await db
+    .updateTable('reminders')
+    .set({ send_at: now })
+    .where('send_at', 'is', null)
+    .where('state', '=', 'scheduled')
+    .execute();
+}
