@@ -1,0 +1,53 @@
+import { useNavigation } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import FileText from 'lucide-react-native/icons/file-text';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { attempt } from '@/components/ui/errors';
+import { Notice } from '@/components/ui/Notice';
+import { useLocal } from '@/hooks/useLocal';
+import {
+  dropWord,
+  isFor,
+  requestWord,
+  useWordProgress,
+  WORD_QUEUE,
+  type WordJob,
+  type WordTarget,
+} from '@/services/export/word';
+import { handOverWord } from './WordOffers';
+
+/** The export screen's Word button, and what its request is waiting for. `WordOffers` shows the outcome. */
+export function WordExport(target: WordTarget): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const job = useLocal<WordJob[]>(WORD_QUEUE)?.find((queued) => isFor(queued, target));
+  const state = useWordProgress((progress) => job && (progress[job.id]?.state ?? 'queued'));
+
+  const start = (skipMissing?: boolean) =>
+    attempt(async () => {
+      const id = await requestWord(target, skipMissing);
+      if (navigation.isFocused()) await handOverWord(id);
+    });
+
+  if (job && (state === 'queued' || state === 'waitingForPhotos')) {
+    return (
+      <Notice icon={Clock} title={t('word.export')} message={t(`word.${state}`)}>
+        {state === 'waitingForPhotos' && (
+          <Button label={t('word.withoutPhotos')} variant="secondary" onPress={() => start(true)} />
+        )}
+        <Button label={t('common.cancel')} variant="ghost" onPress={() => attempt(() => dropWord(job.id))} />
+      </Notice>
+    );
+  }
+  return (
+    <Button
+      label={t(state === 'working' ? 'word.working' : 'word.export')}
+      variant="secondary"
+      icon={FileText}
+      busy={state === 'working'}
+      onPress={start}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import type { Report } from './report';
+
+export const WORD_TYPE = 'application/vnd.openxmlformats-officedocument.wordprocessingml.document';
+
+/** The server holds the whole file in memory, and so does the phone that receives it. */
+export const WORD_PHOTO_MEGABYTES = 200;
+
+/** The body of `POST /export/docx`. Language and country default to the user's. */
+export interface WordRequest extends Report {
+  language?: string;
+  country?: string;
+  /** Prints a note in place of each photo that has not been uploaded. Otherwise the answer is 409. */
+  skipMissing?: boolean;
+}
+
+/** Each key once. */
+export const imageKeysOf = ({ content }: Report): string[] => [
+  ...new Set(
+    [content.company.logo ?? [], ...content.findings.map(({ photos }) => photos)]
+      .flat()
+      .map(({ key }) => key),
+  ),
+];

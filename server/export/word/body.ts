@@ -1,0 +1,204 @@
+import type { Paragraph, Table } from 'docx';
+import { colors, inkOn } from '@/config/theme';
+import type { Report, ReportContent, ReportFinding, ReportRisk, ReportSignature } from '@/domain/report';
+import type { ReportLocale } from '@/reports/locale';
+import { excerpt, spacedFingerprint } from '@/reports/text';
+import type { Picture, Pictures } from './pictures';
+import { signaturePicture } from './signature';
+import { hex, type Cell, type Writer } from './writer';
+
+/** In pixels. Two photos fit side by side on A4. */
+const PHOTO_BOX = { width: 316, height: 260 };
+const LOGO_BOX = { width: 180, height: 56 };
+const SIGNATURE_BOX = { width: 240, height: 77 };
+const EXCERPT_LENGTH = 140;
+/** A finding with less text than this stays on the page of its first photos. */
+const SHORT_TEXT = 600;
+
+type Block = Paragraph | Table;
+
+export interface Context extends ReportLocale {
+  write: Writer;
+  pictures: Pictures;
+  photos: ReadonlyMap<string, Picture>;
+}
+
+const pairsOf = <T>(list: T[]): T[][] => list.flatMap((_, at) => (at % 2 ? [] : [list.slice(at, at + 2)]));
+
+const cell = ({ write }: Context, text: string, keepNext?: boolean): Cell => ({
+  content: write.text(text, { keepNext }),
+});
+
+const label = ({ write }: Context, text: string, fill?: string): Cell => ({
+  content: write.text(text, { style: 'Label', keepNext: true }),
+  fill,
+});
+
+const riskCell = ({ write }: Context, { label, color }: ReportRisk, keepNext?: boolean): Cell => ({
+  content: write.text(label, { keepNext }, { bold: true, color: hex(inkOn(`#${hex(color)}`)) }),
+  fill: color,
+});
+
+const heading = ({ write }: Context, text: string): Block[] => write.text(text, { heading: 'Heading1' });
+
+/** Labelled rows; one without a value is left out. */
+const facts = (c: Context, rows: [string, string][], keepNext?: boolean): Cell[][] =>
+  rows
+    .filter(([, value]) => value.trim())
+    .map(([name, value]) => [
+      { content: c.write.text(name, { style: 'Label', keepNext }) },
+      { ...cell(c, value, keepNext), wide: true },
+    ]);
+
+function opening(c: Context, { content: { company, client, inspection }, fingerprint }: Report): Block[] {
+  const { t, write } = c;
+  const logo = company.logo && c.photos.get(company.logo.key);
+  const title = inspection.title.trim();
+  return [
+    ...(logo ? [write.paragraph([c.pictures.place(logo, LOGO_BOX, t('kind.company'))])] : []),
+    ...(company.name.trim() ? write.text(company.name, { style: 'Letterhead' }) : []),
+    ...(title ? write.text(t('report.title'), { style: 'Label' }) : []),
+    ...write.text(title || t('report.title'), { heading: 'Title' }),
+    ...(fingerprint
+      ? []
+      : write.text(`${t('report.draft')} – ${t('report.draftNote')}`, { style: 'Warning' })),
+    write.table(
+      [1, 3],
+      facts(c, [
+        [t('fields.client'), `${client.name}\n${client.note}`],
+        [t('fields.location'), inspection.location],
+        [t('fields.date'), c.day(inspection.date)],
+        [t('fields.inspector'), inspection.inspector],
+      ]),
+    ),
+  ];
+}
+
+function overview(c: Context, { totals, findings }: ReportContent): Block[] {
+  const { t, write } = c;
+  const columns = [
+    t('report.number'),
+    t('fields.description'),
+    t('fields.risk'),
+    t('fields.responsible'),
+    t('fields.deadline'),
+    t('fields.status'),
+  ];
+  const actions = findings.map((finding, index) => [
+    cell(c, c.number(index + 1)),
+    cell(c, excerpt(finding.description, EXCERPT_LENGTH)),
+    riskCell(c, finding.risk),
+    cell(c, excerpt(finding.responsible, EXCERPT_LENGTH)),
+    cell(c, finding.deadline ? c.day(finding.deadline) : ''),
+    cell(c, t(`status.${finding.status}`)),
+  ]);
+  return [
+    ...heading(c, t('report.summary')),
+    write.table(
+      [1, 3],
+      [
+        ...totals.map((total) => [riskCell(c, total), cell(c, c.number(total.count))]),
+        [{ content: write.text(t('report.total'), { style: 'Label' }) }, cell(c, c.number(findings.length))],
+      ],
+    ),
+    ...heading(c, t('report.actions')),
+    write.table(
+      [7, 36, 13, 18, 15, 11],
+      [columns.map((name) => label(c, name, colors.brand.tint)), ...actions],
+      {
+        headed: true,
+      },
+    ),
+  ];
+}
+
+function findingBlocks(c: Context, finding: ReportFinding, index: number): Block[] {
+  const { t, write } = c;
+  const photos = finding.photos.map(({ key }, at): Cell => {
+    const picture = c.photos.get(key);
+    if (!picture) return { content: write.text(t('report.photoMissing'), { style: 'Label' }) };
+    const description = t('report.photo', { number: `${index + 1}.${at + 1}` });
+    return { content: [write.paragraph([c.pictures.place(picture, PHOTO_BOX, description)])] };
+  });
+  const columns = [t('fields.risk'), t('fields.responsible'), t('fields.deadline'), t('fields.status')];
+  const keepNext = photos.length > 0 && finding.description.length + finding.action.length < SHORT_TEXT;
+  const texts = facts(
+    c,
+    [
+      [t('fields.description'), finding.description],
+      [t('fields.location'), finding.location],
+      [t('fields.action'), finding.action],
+    ],
+    keepNext,
+  );
+  return [
+    ...write.text(t('report.finding', { number: index + 1 }), { heading: 'Heading2' }),
+    write.table(
+      [1, 1, 1, 1],
+      [
+        columns.map((name) => label(c, name, colors.brand.tint)),
+        [
+          riskCell(c, finding.risk, true),
+          cell(c, finding.responsible, true),
+          cell(c, finding.deadline ? c.day(finding.deadline) : '–', true),
+          cell(c, t(`status.${finding.status}`), true),
+        ],
+        ...texts,
+      ],
+    ),
+    // Word joins tables that touch.
+    ...(photos.length > 0 ? [write.paragraph([], { style: 'Gap', keepNext }), grid(c, photos)] : []),
+  ];
+}
+
+const grid = ({ write }: Context, cells: Cell[]): Table =>
+  write.table(
+    [1, 1],
+    pairsOf(cells).map(([first, second = { content: [] }]) => [first!, second]),
+    { ruled: false, whole: true },
+  );
+
+function signatureCell(c: Context, { name, role, svgPath, signedAt, utcOffset }: ReportSignature): Cell {
+  const { write } = c;
+  const ink = c.pictures.place(signaturePicture(svgPath), SIGNATURE_BOX, c.t('kind.signature'));
+  const together = { keepNext: true };
+  return {
+    content: [
+      write.paragraph([ink], { style: 'Signature', ...together }),
+      ...write.text(name, together, { bold: true }),
+      ...(role.trim() ? write.text(role, together) : []),
+      ...write.text(c.instantAt(signedAt, utcOffset), { style: 'Label', ...together }),
+    ],
+  };
+}
+
+function closing(c: Context, { signatures, fingerprint }: Report): Block[] {
+  const { t, write } = c;
+  const signed = signatures.map((signature) => signatureCell(c, signature));
+  return [
+    ...(signed.length > 0 ? [...heading(c, t('report.signatures')), grid(c, signed)] : []),
+    ...(fingerprint
+      ? [
+          ...write.text(t('report.fingerprint'), {
+            style: 'Label',
+            keepNext: true,
+            spacing: { before: 200 },
+          }),
+          ...write.text(spacedFingerprint(fingerprint), { style: 'Fingerprint' }),
+        ]
+      : [write.paragraph([], { style: 'Gap' })]),
+  ];
+}
+
+/** In the order of the PDF. */
+export function bodyOf(c: Context, report: Report): Block[] {
+  const { findings } = report.content;
+  return [
+    ...opening(c, report),
+    ...(findings.length > 0 ? overview(c, report.content) : []),
+    ...heading(c, c.t('kinds.finding')),
+    ...(findings.length > 0 ? [] : c.write.text(c.t('report.noFindings'))),
+    ...findings.flatMap((finding, index) => findingBlocks(c, finding, index)),
+    ...closing(c, report),
+  ];
+}
