@@ -131,7 +131,7 @@ export function Settings(): ReactElement {
         )
       }
     >
-      {!mailDelivered && <Notice tone="upcoming" message={t('settings.mailNotDelivered')} />}
+      {!mailDelivered && <Notice tone="upcoming" message={t('reminders.notDelivered')} />}
       <Section title={t('settings.profile')} icon={UserIcon}>
         <Columns>
           <FormText control={control} name="name" label={t('fields.name')} autoComplete="name" />

@@ -2,6 +2,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CountPill } from '@/components/ui/Chips';
@@ -17,6 +18,7 @@ import type { Entity } from '@/domain/records';
 import { useDataset } from '@/hooks/useDataset';
 import { useFormat } from '@/hooks/useFormat';
 import { useSync } from '@/hooks/useSync';
+import { useOfflineApp } from '@/services/offlineApp';
 import { discardRejected, retryRejected, retryUploads, syncNow } from '@/services/sync';
 import { useSyncSummary } from './useSyncSummary';
 
@@ -31,6 +33,7 @@ export function SyncDetails(): ReactElement {
   const data = useDataset();
   const { label, icon, tone } = useSyncSummary();
   const { error, lastSyncedAt, waiting, rejected, uploading, failedUploads, returned, damaged } = useSync();
+  const { ready } = useOfflineApp();
   const [busy, setBusy] = useState(false);
 
   const describe = (entity: Entity, id: string) => {
@@ -70,6 +73,9 @@ export function SyncDetails(): ReactElement {
           subtitle={lastSyncedAt && t('sync.last', { time: format.instant(lastSyncedAt) })}
           leading={<IconTile icon={icon} tone={tone} />}
         />
+        <View className="border-t border-hairline px-4 py-3">
+          <Text variant="soft">{t(ready ? 'sync.stored' : 'sync.notStored')}</Text>
+        </View>
       </Card>
       {!!error && <Notice tone="upcoming" title={errorText(error)} message={t('problem.workKept')} />}
       {damaged && <Notice tone="upcoming" message={t('sync.damaged')} />}

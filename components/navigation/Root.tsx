@@ -1,5 +1,6 @@
 import '@/config/global.css';
 import '@/components/ui/fonts';
+import '@/services/offlineApp';
 import { DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { Drawer } from 'expo-router/drawer';
 import { hideAsync } from 'expo-splash-screen';
@@ -63,7 +64,8 @@ function Navigator(): ReactElement {
 export function Root(): ReactElement | null {
   const [ready, setReady] = useState(false);
   useEffect(() => {
-    void Promise.allSettled([startI18n(), startSession()]).then(() => {
+    void startSession();
+    void startI18n().then(() => {
       setReady(true);
       return hideAsync();
     });

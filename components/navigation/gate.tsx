@@ -18,9 +18,10 @@ export function ToSignIn(): null {
 }
 
 /** The screens before the sign-in. A reset link opens whoever is signed in. */
-export function Entrance(): ReactElement {
-  const inside = useSession(({ phase }) => phase === 'signedIn' || phase === 'removed');
+export function Entrance(): ReactElement | null {
+  const phase = useSession((session) => session.phase);
   const resetting = usePathname() === '/reset-password';
-  if (inside && !resetting) return <Redirect href={wanted} />;
+  if (phase === 'starting') return null;
+  if (phase !== 'signedOut' && !resetting) return <Redirect href={wanted} />;
   return <Stack screenOptions={{ headerShown: false }} />;
 }
