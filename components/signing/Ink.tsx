@@ -1,4 +1,5 @@
 import { useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
 import SignatureCanvas, { type SignatureViewRef } from 'react-native-signature-canvas';
 import { colors } from '@/config/theme';
 import type { Stroke } from '@/domain/strokes';
@@ -10,19 +11,28 @@ const BARE_CANVAS = `
   }
   .m-signature-pad--footer, img { display: none; }`;
 
-/** The surface that takes the pen. `nestedScrollEnabled` keeps Android's scroll views from taking a stroke. */
-export function Ink({ onStrokes }: InkProps): ReactElement {
+/** The surface that takes the pen. Android leaves it a stroke for `nestedScrollEnabled`, iOS when told to. */
+export function Ink({ within, onStrokes }: InkProps): ReactElement {
   const canvas = useRef<SignatureViewRef>(null);
+  const allowScroll = (scrollEnabled: boolean) => () => within?.current?.setNativeProps({ scrollEnabled });
   return (
-    <SignatureCanvas
-      ref={canvas}
-      {...PEN}
-      penColor={colors.ink.DEFAULT}
-      nestedScrollEnabled
-      webStyle={BARE_CANVAS}
-      webviewContainerStyle={{ backgroundColor: 'transparent' }}
-      onEnd={() => canvas.current?.getData()}
-      onGetData={(json) => onStrokes(JSON.parse(json) as Stroke[])}
-    />
+    <View
+      className="flex-1"
+      onTouchStart={allowScroll(false)}
+      onTouchEnd={allowScroll(true)}
+      onTouchCancel={allowScroll(true)}
+    >
+      {' '}
+      <SignatureCanvas
+        ref={canvas}
+        {...PEN}
+        penColor={colors.ink.DEFAULT}
+        nestedScrollEnabled
+        webStyle={BARE_CANVAS}
+        webviewContainerStyle={{ backgroundColor: 'transparent' }}
+        onEnd={() => canvas.current?.getData()}
+        onGetData={(json) => onStrokes(JSON.parse(json) as Stroke[])}
+      />
+    </View>
   );
 }

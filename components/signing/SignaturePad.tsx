@@ -6,20 +6,19 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { svgPathOf } from '@/domain/strokes';
 import { Ink } from './Ink';
+import type { InkProps } from './pad';
 
-interface Props {
+interface Props extends Pick<InkProps, 'within'> {
   /** The whole drawing after each stroke; empty once cleared. */
   onChange: (svgPath: string) => void;
-  /** True while a finger is on the pad. A scroll view around it must stand still meanwhile. */
-  onDrawing?: (drawing: boolean) => void;
 }
 
 const HEIGHT = 190;
 const WIDEST = 438;
-/** A dialog's padding and the pad's border. */
-const MARGINS = 42;
+/** The padding and borders of a page, a card and the pad. */
+const MARGINS = 68;
 
-/** A size that fits a dialog whichever way the device is held, so turning it leaves the drawing as it is. */
+/** A size that fits whichever way the device is held, so turning it leaves the drawing as it is. */
 function padSize(): { width: number; height: number } {
   const screen = Dimensions.get('screen');
   const room = Math.min(screen.width, screen.height, Dimensions.get('window').width);
@@ -27,7 +26,7 @@ function padSize(): { width: number; height: number } {
 }
 
 /** Where a signature is drawn, with a button that clears it. */
-export function SignaturePad({ onChange, onDrawing }: Props): ReactElement {
+export function SignaturePad({ onChange, within }: Props): ReactElement {
   const { t } = useTranslation();
   const [size] = useState(padSize);
   const [attempt, setAttempt] = useState(0);
@@ -35,16 +34,13 @@ export function SignaturePad({ onChange, onDrawing }: Props): ReactElement {
     <View className="self-center">
       <View className="overflow-hidden rounded-lg border border-field bg-card">
         <View className="absolute bottom-12 end-5 start-5 h-px bg-slate-300" />
-        <View
-          accessible
-          role="img"
-          aria-label={t('signing.pad')}
-          style={size}
-          onTouchStart={() => onDrawing?.(true)}
-          onTouchEnd={() => onDrawing?.(false)}
-          onTouchCancel={() => onDrawing?.(false)}
-        >
-          <Ink key={attempt} {...size} onStrokes={(strokes) => onChange(svgPathOf(strokes, size))} />
+        <View accessible role="img" aria-label={t('signing.pad')} style={size}>
+          <Ink
+            key={attempt}
+            {...size}
+            within={within}
+            onStrokes={(strokes) => onChange(svgPathOf(strokes, size))}
+          />
         </View>
       </View>
       <View className="flex-row items-center gap-2" style={{ width: size.width }}>

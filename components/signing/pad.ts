@@ -1,8 +1,12 @@
+import type { RefObject } from 'react';
+import type { ScrollView } from 'react-native';
 import type { Stroke } from '@/domain/strokes';
 
 export interface InkProps {
   width: number;
   height: number;
+  /** The scroll view around the pad, which has to stand still under the pen. */
+  within?: RefObject<ScrollView | null>;
   /** Every stroke so far, after each one. */
   onStrokes: (strokes: Stroke[]) => void;
 }

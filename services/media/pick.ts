@@ -7,7 +7,8 @@ import {
   requestCameraPermissionsAsync,
   type ImagePickerAsset,
 } from 'expo-image-picker';
-import { MediaError, type ImageSource, type PickedFile } from './picked';
+import { getLocal, setLocal } from '../store';
+import { MediaError, type ImageSource, type PhotoTarget, type PickedFile } from './picked';
 
 export const hasCamera = (): boolean => true;
 
@@ -19,20 +20,36 @@ function pickedAt(uri: string, name?: string | null, mimeType?: string): PickedF
 const pickedImages = (assets: ImagePickerAsset[] | null): PickedFile[] =>
   (assets ?? []).map(({ uri, fileName }) => pickedAt(uri, fileName));
 
+const TARGET = 'photoTarget';
+
 /** Empty when the user cancels. The system's gallery needs no permission. */
-export async function pickImages(source: ImageSource, most: number): Promise<PickedFile[]> {
-  if (source === 'gallery') {
-    const options = { allowsMultipleSelection: most > 1, selectionLimit: most, orderedSelection: true };
-    return pickedImages((await launchImageLibraryAsync(options)).assets);
+export async function pickImages(
+  source: ImageSource,
+  most: number,
+  target?: PhotoTarget,
+): Promise<PickedFile[]> {
+  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
+    throw new MediaError('cameraDenied');
   }
-  if (!(await requestCameraPermissionsAsync()).granted) throw new MediaError('cameraDenied');
-  return pickedImages((await launchCameraAsync()).assets);
+  await setLocal(TARGET, target);
+  const { assets } = await (source === 'camera'
+    ? launchCameraAsync()
+    : launchImageLibraryAsync({
+        allowsMultipleSelection: most > 1,
+        selectionLimit: most,
+        orderedSelection: true,
+      }));
+  await setLocal(TARGET, undefined);
+  return pickedImages(assets);
 }
 
-/** What the camera or gallery returned after Android had ended the app behind it. Given only once. */
-export async function interruptedImages(): Promise<PickedFile[]> {
+/** Where the user was if the system ended the app behind the camera or gallery, and what they picked. Given once. */
+export async function interruptedImages(): Promise<{ target: PhotoTarget; files: PickedFile[] } | undefined> {
+  const target = getLocal<PhotoTarget>(TARGET);
+  if (!target) return undefined;
+  await setLocal(TARGET, undefined);
   const result = await getPendingResultAsync();
-  return result && 'assets' in result ? pickedImages(result.assets) : [];
+  return { target, files: result && 'assets' in result ? pickedImages(result.assets) : [] };
 }
 
 export async function pickFile(): Promise<PickedFile | undefined> {

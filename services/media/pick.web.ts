@@ -21,7 +21,5 @@ export async function pickImages(source: ImageSource, most: number): Promise<Pic
   return pickedFrom(assets);
 }
 
-export const interruptedImages = async (): Promise<PickedFile[]> => [];
-
 export const pickFile = async (): Promise<PickedFile | undefined> =>
   pickedFrom((await getDocumentAsync({ base64: false })).assets)[0];

@@ -15,6 +15,12 @@ export interface PickedFile {
   read(): Promise<Uint8Array<ArrayBuffer>>;
 }
 
+/** The finding that photos are being picked for. It need not exist yet. */
+export interface PhotoTarget {
+  inspectionId: string;
+  findingId: string;
+}
+
 export interface Size {
   width: number;
   height: number;

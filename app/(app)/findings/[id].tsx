@@ -1,0 +1,1 @@
+export { FindingEditor as default } from '@/components/inspections/FindingEditor';

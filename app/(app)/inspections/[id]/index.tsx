@@ -1,0 +1,1 @@
+export { InspectionEditor as default } from '@/components/inspections/InspectionEditor';

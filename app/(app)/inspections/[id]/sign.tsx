@@ -1,0 +1,1 @@
+export { SignReport as default } from '@/components/signing/SignReport';

@@ -1,0 +1,1 @@
+export { NewInspection as default } from '@/components/inspections/NewInspection';

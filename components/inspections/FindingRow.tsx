@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { ItemBadge } from '@/components/clients/ItemBadge';
+import { Thumbnail } from '@/components/photos/Thumbnail';
+import { UploadState } from '@/components/photos/UploadState';
+import { IconButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { RiskPill, StatusPill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { useAction } from '@/components/ui/useAction';
+import { moveFinding } from '@/domain/commands/findings';
+import type { Dataset } from '@/domain/dataset';
+import { photosOf, printKeyOf } from '@/domain/findings';
+import type { Finding } from '@/domain/records';
+import { reportRisk } from '@/domain/report';
+import { urgencyOf } from '@/domain/status';
+import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
+import { findingAddress } from './links';
+
+interface Props {
+  data: Dataset;
+  /** In its current state. */
+  finding: Finding;
+  number: number;
+  last: boolean;
+  late?: 'added' | 'edited';
+  /** Shows the buttons that move it. */
+  arranging: boolean;
+}
+
+/** More than two lines can show; laying out a whole long text only to cut it is slow. */
+const EXCERPT = 300;
+
+export const FindingRow = memo(function FindingRow(props: Props): ReactElement {
+  const { data, finding, number, last, late, arranging } = props;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const run = useAction();
+  const photos = photosOf(data, finding);
+  const due = finding.deadline ?? null;
+  const urgency = finding.status === 'done' ? 'done' : urgencyOf('finding', due, today);
+  const who = finding.responsible.trim().slice(0, EXCERPT);
+  return (
+    <Card className="overflow-hidden">
+      <View className="flex-row items-center">
+        <Pressable
+          role="button"
+          onPress={() => router.push(findingAddress(finding.inspectionId, finding.id))}
+          className="ring-inside flex-1 flex-row gap-3 p-3 hover:bg-page active:bg-brand-tint"
+        >
+          <Thumbnail fileKey={photos[0] && printKeyOf(photos[0])} size={72} />
+          <View className="flex-1 gap-1.5">
+            <Text variant="strong" numberOfLines={2}>
+              {number}. {finding.description.trim().slice(0, EXCERPT) || t('common.untitled')}
+            </Text>
+            <View className="flex-row flex-wrap gap-1.5">
+              <RiskPill {...reportRisk(data.get('riskLevel', finding.riskLevelId))} />
+              <ItemBadge item={{ kind: 'finding', urgency }} />
+              {late && <StatusPill label={t(`inspection.${late}`)} tone="upcoming" />}
+            </View>
+            {!!(who || due) && (
+              <Text variant="caption" numberOfLines={1}>
+                {[due && format.day(due), who].filter(Boolean).join(' · ')}
+              </Text>
+            )}
+          </View>
+        </Pressable>
+        {arranging && (
+          <View className="gap-1 p-2">
+            <IconButton
+              label={t('common.moveUp')}
+              icon={ArrowUp}
+              variant="secondary"
+              disabled={number === 1}
+              onPress={() => run(moveFinding(finding.id, -1))}
+            />
+            <IconButton
+              label={t('common.moveDown')}
+              icon={ArrowDown}
+              variant="secondary"
+              disabled={last}
+              onPress={() => run(moveFinding(finding.id, 1))}
+            />
+          </View>
+        )}
+      </View>
+      <UploadState photos={photos} quiet className="mx-3 mb-3" />
+    </Card>
+  );
+});

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { DateField } from '@/components/ui/DateField';
+import { TextField } from '@/components/ui/TextField';
+import type { Day } from '@/domain/dates';
+import type { Autosave } from './useAutosave';
+
+export interface Details {
+  title: string;
+  date: Day;
+  location: string;
+  inspector: string;
+}
+
+export function InspectionDetails({
+  form,
+  disabled,
+}: {
+  form: Autosave<Details>;
+  disabled: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const half = 'grow basis-36';
+  return (
+    <Card className="gap-3 p-4">
+      <TextField label={t('fields.title')} disabled={disabled} {...form.text('title')} />
+      <TextField label={t('fields.location')} disabled={disabled} {...form.text('location')} />
+      <View className="flex-row flex-wrap gap-3">
+        <DateField
+          label={t('fields.date')}
+          disabled={disabled}
+          className={half}
+          {...form.day('date', { required: true })}
+        />
+        <TextField
+          label={t('fields.inspector')}
+          autoCapitalize="words"
+          disabled={disabled}
+          className={half}
+          {...form.text('inspector')}
+        />
+      </View>
+    </Card>
+  );
+}

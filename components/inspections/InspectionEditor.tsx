@@ -1,0 +1,166 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import FileDown from 'lucide-react-native/icons/file-down';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { TemplatePicker } from '@/components/library/TemplatePicker';
+import { NotFound } from '@/components/navigation/NotFound';
+import { Button, IconButton } from '@/components/ui/Button';
+import { confirm } from '@/components/ui/confirm';
+import { goBack } from '@/components/ui/goBack';
+import { Page } from '@/components/ui/Page';
+import { useAction } from '@/components/ui/useAction';
+import { saveFinding, type FindingFields } from '@/domain/commands/findings';
+import { deleteInspection, saveInspection } from '@/domain/commands/inspections';
+import { reopenReport } from '@/domain/commands/signing';
+import { isUuid } from '@/domain/fields';
+import type { Client } from '@/domain/records';
+import { isSigned } from '@/domain/seals';
+import { useDataset } from '@/hooks/useDataset';
+import { useReadOnly, useUser } from '@/hooks/useSession';
+import { useToday } from '@/hooks/useToday';
+import { useWidth } from '@/hooks/useWidth';
+import { newId } from '@/services/store';
+import { FindingList } from './FindingList';
+import { InspectionDetails, type Details } from './InspectionDetails';
+import { InspectionSteps } from './InspectionSteps';
+import { findingAddress } from './links';
+import { SaveFailure } from './SaveFailure';
+import { SealNotices } from './SealNotices';
+import { useAutosave } from './useAutosave';
+
+function Editor({ id, client }: { id: string; client: Client }): ReactElement {
+  const { t } = useTranslation();
+  const { desktop } = useWidth();
+  const data = useDataset();
+  const run = useAction();
+  const today = useToday();
+  const user = useUser();
+  const readOnly = useReadOnly();
+  const [picking, setPicking] = useState(false);
+  const inspection = data.get('inspection', id);
+  const signed = isSigned(data, id);
+  const editable = !signed && !readOnly;
+  const home = `/clients/${client.id}` as const;
+
+  const form = useAutosave<Details>({
+    entity: 'inspection',
+    id,
+    stored: inspection && { ...inspection, inspector: inspection.inspector ?? '' },
+    blank: { title: '', date: today, location: '', inspector: user.name },
+    save: (fields) => saveInspection(client.id, id, fields),
+  });
+
+  /** Every step onwards needs the inspection stored, even if nothing was typed. */
+  const ready = () => form.finish({ create: true });
+
+  async function open(step: 'sign' | 'export') {
+    if (await ready()) router.push(`/inspections/${id}/${step}`);
+  }
+
+  async function addFinding(template?: FindingFields) {
+    const findingId = newId();
+    if (!(await ready())) return;
+    if (template && !(await run(saveFinding(id, findingId, template)))) return;
+    router.push(findingAddress(id, findingId));
+  }
+
+  async function reopen() {
+    const question = { title: t('inspection.reopenAsk'), message: t('inspection.reopenHint') };
+    if (await confirm({ ...question, action: t('inspection.reopen'), danger: true })) {
+      await run(reopenReport(id));
+    }
+  }
+
+  async function remove() {
+    const question = { title: t('inspection.delete'), message: t('inspection.deleteAsk') };
+    if (!(await confirm({ ...question, action: t('common.delete'), danger: true }))) return;
+    form.discard();
+    if (await run(deleteInspection(id))) goBack(home);
+  }
+
+  const exportPdf = { label: t('inspection.exportPdf'), icon: FileDown, onPress: () => open('export') };
+  const minor = { variant: 'secondary', large: true, disabled: readOnly } as const;
+  const footer = signed ? (
+    <>
+      <Button {...minor} label={t('inspection.reopen')} icon={LockOpen} onPress={reopen} />
+      <Button {...exportPdf} large className="grow md:grow-0" />
+    </>
+  ) : (
+    <>
+      <Button {...minor} label={t('signing.sign')} icon={PenLine} onPress={() => open('sign')} />
+      <Button
+        label={t('inspection.addFinding')}
+        icon={Plus}
+        large
+        disabled={readOnly}
+        className="grow md:grow-0"
+        onPress={() => addFinding()}
+      />
+    </>
+  );
+  const actions = inspection && !signed && (
+    <>
+      <IconButton {...exportPdf} variant="secondary" />
+      {editable && (
+        <IconButton label={t('inspection.delete')} icon={Trash} variant="secondary" onPress={remove} />
+      )}
+    </>
+  );
+  const steps = <InspectionSteps inspectionId={id} current={0} />;
+  const details = (
+    <View className="gap-4">
+      {!desktop && steps}
+      <SealNotices inspectionId={id} />
+      <InspectionDetails form={form} disabled={!editable} />
+    </View>
+  );
+
+  return (
+    <Page
+      title={form.values.title.trim() || t(inspection ? 'kind.inspection' : 'inspection.new')}
+      subtitle={client.name}
+      icon={ClipboardList}
+      back={home}
+      actions={actions}
+      scroll={false}
+      footer={
+        <>
+          <SaveFailure form={form} />
+          {footer}
+        </>
+      }
+    >
+      {desktop && steps}
+      <View className="-mb-4 flex-1 flex-row gap-6 md:-mb-6">
+        {desktop && (
+          <View className="w-[360px]">
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="pb-6">
+              {details}
+            </ScrollView>
+          </View>
+        )}
+        <FindingList
+          inspectionId={id}
+          editable={editable}
+          above={!desktop && details}
+          onTemplate={() => setPicking(true)}
+        />
+      </View>
+      {picking && <TemplatePicker onPick={addFinding} onClose={() => setPicking(false)} />}
+    </Page>
+  );
+}
+
+/** An inspection's details and findings. With `?client=`, it is created by the first input. */
+export function InspectionEditor(): ReactElement {
+  const { id, client: asked } = useLocalSearchParams<{ id: string; client?: string }>();
+  const data = useDataset();
+  const client = data.get('client', data.get('inspection', id)?.clientId ?? asked);
+  return client && isUuid(id) ? <Editor key={id} id={id} client={client} /> : <NotFound />;
+}

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { lateFindings, sealsOf } from '@/domain/seals';
+import { useDataset } from '@/hooks/useDataset';
+import { useFormat } from '@/hooks/useFormat';
+
+/** That a report is signed, what has arrived since, and the versions that other devices locked. */
+export function SealNotices({ inspectionId }: { inspectionId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const data = useDataset();
+  const [seal, ...older] = sealsOf(data, inspectionId);
+  if (!seal) return null;
+  return (
+    <>
+      <Notice
+        tone="valid"
+        icon={Lock}
+        title={t('status.signed')}
+        message={t('inspection.signedOn', { time: format.instant(seal.signedAt) })}
+      />
+      {lateFindings(data, inspectionId).size > 0 && <Notice tone="upcoming" message={t('inspection.late')} />}
+      {older.map(({ id, signedAt }) => (
+        <Notice key={id} message={t('inspection.olderSeal', { time: format.instant(signedAt) })}>
+          <Button
+            label={t('inspection.exportOlder')}
+            variant="secondary"
+            onPress={() => router.push(`/inspections/${inspectionId}/export?seal=${id}`)}
+          />
+        </Notice>
+      ))}
+    </>
+  );
+}

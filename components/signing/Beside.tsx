@@ -1,0 +1,16 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import type { ReportContent } from '@/domain/report';
+import { ReportDigest } from './ReportDigest';
+
+/** The report first, as on paper, with its signatures below it or, on a desktop, beside it. */
+export function Beside({ content, children }: { content: ReportContent; children: ReactNode }): ReactElement {
+  return (
+    <View className="gap-4 lg:flex-row lg:items-start">
+      <View className="lg:flex-1">
+        <ReportDigest content={content} />
+      </View>
+      <View className="gap-4 lg:w-[474px]">{children}</View>
+    </View>
+  );
+}

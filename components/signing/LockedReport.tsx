@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import FileDown from 'lucide-react-native/icons/file-down';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { InspectionSteps } from '@/components/inspections/InspectionSteps';
+import { SealNotices } from '@/components/inspections/SealNotices';
+import { Button } from '@/components/ui/Button';
+import { Page } from '@/components/ui/Page';
+import type { Seal } from '@/domain/records';
+import { sealedReport, type Report } from '@/domain/report';
+import { fetchFile } from '@/services/media/files';
+import { Beside } from './Beside';
+import { Slots } from './Slots';
+
+/** What was signed, from the seal alone. Where its file is not on this device yet, the export says so. */
+export function LockedReport({ seal }: { seal: Seal }): ReactElement {
+  const { t } = useTranslation();
+  const { inspectionId, bodyKey, fingerprint } = seal;
+  const [report, setReport] = useState<Report>();
+  useEffect(() => {
+    fetchFile(bodyKey).then(
+      (body) => body && setReport(sealedReport(new TextDecoder().decode(body), fingerprint)),
+      () => undefined,
+    );
+  }, [bodyKey, fingerprint]);
+
+  return (
+    <Page
+      title={t('signing.sign')}
+      subtitle={report?.content.client.name}
+      icon={PenLine}
+      back={`/inspections/${inspectionId}`}
+      footer={
+        <Button
+          label={t('inspection.exportPdf')}
+          icon={FileDown}
+          large
+          className="grow md:grow-0"
+          onPress={() => router.push(`/inspections/${inspectionId}/export`)}
+        />
+      }
+    >
+      <InspectionSteps inspectionId={inspectionId} current={1} />
+      <SealNotices inspectionId={inspectionId} />
+      {report && (
+        <Beside content={report.content}>
+          <Slots taken={report.signatures.map((one, index) => ({ ...one, slot: index + 1 }))} locked />
+        </Beside>
+      )}
+    </Page>
+  );
+}

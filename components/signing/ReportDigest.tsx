@@ -1,0 +1,120 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+import { Thumbnail } from '@/components/photos/Thumbnail';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { RiskPill, StatusPill } from '@/components/ui/Pill';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import type { ReportContent, ReportFinding } from '@/domain/report';
+import { useFormat } from '@/hooks/useFormat';
+
+/** The findings shown on the page itself; a longer report opens in a list of its own. */
+const ON_PAGE = 10;
+
+type Fact = [
+  field: 'client' | 'date' | 'location' | 'inspector' | 'responsible' | 'deadline' | 'action',
+  string,
+];
+
+function Facts({ facts }: { facts: Fact[] }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row flex-wrap gap-x-6 gap-y-2">
+      {facts
+        .filter(([, value]) => value.trim())
+        .map(([field, value]) => (
+          <View key={field} className="max-w-full">
+            <Text variant="caption">{t(`fields.${field}`)}</Text>
+            <Text>{value}</Text>
+          </View>
+        ))}
+    </View>
+  );
+}
+
+function Entry({ finding, number }: { finding: ReportFinding; number: number }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <View className="gap-2 border-t border-hairline p-4">
+      <View className="flex-row flex-wrap items-center gap-2">
+        <Text variant="label" className="grow">
+          {t('finding.numbered', { number })}
+        </Text>
+        {finding.status === 'done' && <StatusPill label={t('status.done')} tone="valid" />}
+        <RiskPill {...finding.risk} />
+      </View>
+      {!!finding.description && <Text variant="strong">{finding.description}</Text>}
+      {finding.photos.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          {finding.photos.map(({ key }, index) => (
+            <Thumbnail key={index} fileKey={key} size={72} />
+          ))}
+        </View>
+      )}
+      <Facts
+        facts={[
+          ['responsible', finding.responsible],
+          ['deadline', finding.deadline ? format.day(finding.deadline) : ''],
+          ['location', finding.location],
+          ['action', finding.action],
+        ]}
+      />
+    </View>
+  );
+}
+
+/** What a signer reads before signing. */
+export function ReportDigest({ content }: { content: ReportContent }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [all, setAll] = useState(false);
+  const { company, client, inspection, totals, findings } = content;
+  return (
+    <Section title={inspection.title.trim() || t('kind.inspection')} icon={FileText} flush>
+      <View className="gap-3 p-4">
+        {!!company.name && <Text variant="strong">{company.name}</Text>}
+        <Facts
+          facts={[
+            ['client', client.name],
+            ['date', format.day(inspection.date)],
+            ['location', inspection.location],
+            ['inspector', inspection.inspector],
+          ]}
+        />
+        <View className="flex-row flex-wrap gap-2">
+          {findings.length === 0 && <Text variant="soft">{t('inspection.empty')}</Text>}
+          {totals.map(({ label, color, count }, index) => (
+            <RiskPill key={index} label={`${label} · ${format.number(count)}`} color={color} />
+          ))}
+        </View>
+      </View>
+      {findings.slice(0, ON_PAGE).map((finding, index) => (
+        <Entry key={index} finding={finding} number={index + 1} />
+      ))}
+      {findings.length > ON_PAGE && (
+        <View className="border-t border-hairline p-4">
+          <Button
+            label={t('signing.readAll', { total: format.number(findings.length) })}
+            variant="secondary"
+            onPress={() => setAll(true)}
+          />
+        </View>
+      )}
+      {all && (
+        <Dialog title={t('kinds.finding')} wide scroll={false} onClose={() => setAll(false)}>
+          <FlatList
+            data={findings}
+            tabIndex={0}
+            windowSize={7}
+            className="-mx-5 -mb-5"
+            renderItem={({ item, index }) => <Entry finding={item} number={index + 1} />}
+          />
+        </Dialog>
+      )}
+    </Section>
+  );
+}
