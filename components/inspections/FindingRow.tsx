@@ -90,7 +90,7 @@ export const FindingRow = memo(function FindingRow(props: Props): ReactElement {
           </View>
         )}
       </View>
-      <UploadState photos={photos} quiet className="mx-3 mb-3" />
+      {photos.length > 0 && <UploadState photos={photos} quiet className="mx-3 mb-3" />}
     </Card>
   );
 });

@@ -116,7 +116,7 @@ export function FindingPhotos({
           )}
         </View>
       )}
-      <UploadState photos={photos} />
+      {photos.length > 0 && <UploadState photos={photos} />}
       {viewing !== undefined && (
         <PhotoViewer
           photos={photos}

@@ -32,7 +32,7 @@ export function UploadState({ photos, quiet, className }: Props): ReactElement |
       />
     );
   }
-  if (quiet || photos.length === 0) return null;
+  if (quiet) return null;
   return state === 'pending' ? (
     <StatusPill label={t('photos.pending')} tone="neutral" icon={CloudUpload} />
   ) : (
