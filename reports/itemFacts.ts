@@ -1,4 +1,5 @@
 import type { Dataset } from '@/domain/dataset';
+import { personOf } from '@/domain/panel/worklist';
 import type { Expiring } from '@/domain/reminders/job';
 import type { Item } from '@/domain/status';
 import { printable } from './text';
@@ -19,7 +20,7 @@ export function factsOf(data: Dataset, item: Item): ItemFacts {
     title: printable(item.kind === 'finding' ? item.record.description : expiringTitle(item)),
     client: printable(data.get('client', item.record.clientId)?.name ?? ''),
     risk: printable(data.get('riskLevel', finding?.riskLevelId)?.label ?? ''),
-    responsible: printable(finding?.responsible ?? ''),
+    responsible: printable(personOf(item)),
     location: printable(finding?.location ?? ''),
     action: printable(finding?.action ?? ''),
   };

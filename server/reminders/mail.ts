@@ -1,10 +1,10 @@
 import type { Day } from '@/domain/dates';
 import { compareKeys } from '@/domain/order';
 import type { Expiring } from '@/domain/reminders/job';
+import { inline, markup } from '@/reports/html/markup';
 import { expiringTitle } from '@/reports/itemFacts';
 import { reportLocale } from '@/reports/locale';
 import { excerpt } from '@/reports/text';
-import { escapeHtml } from '../mail/html';
 import type { Mail } from '../mail/mailer';
 import { translator } from '../translator';
 import type { Owner } from './owner';
@@ -27,7 +27,7 @@ export async function reminderMail({ owner, recipient, client, company, items }:
   /** A name in the other writing direction is isolated, or it would drag its neighbours along. */
   const name = (text: string, length = NAME_LENGTH): string => {
     const line = excerpt(text, length);
-    return rightToLeft || /[\u0590-\u08FF]/.test(line) ? `\u2068${line}\u2069` : line;
+    return rightToLeft || /[\u0590-\u08FF]/.test(line) ? inline(line) : line;
   };
 
   const intro = t('reminderMail.intro', { client: name(client) });
@@ -46,12 +46,12 @@ export async function reminderMail({ owner, recipient, client, company, items }:
     subject: t('reminderMail.subject', { client: name(client) }),
     headers: { 'Reply-To': email, 'Content-Language': language, 'Auto-Submitted': 'auto-generated' },
     text: `${[intro, ...lines.map(({ what, when }) => `${what}\n${when}`), closing].join('\n\n')}\n`,
-    html: `<div lang="${language}" dir="${rightToLeft ? 'rtl' : 'ltr'}" style="font-family:sans-serif;line-height:1.5">
-<p>${escapeHtml(intro)}</p>
+    html: markup`<div lang="${language}" dir="${rightToLeft ? 'rtl' : 'ltr'}" style="font-family:sans-serif;line-height:1.5">
+<p>${intro}</p>
 <ul>
-${lines.map(({ what, when }) => `<li style="margin-bottom:8px"><b>${escapeHtml(what)}</b><br>${escapeHtml(when)}</li>`).join('\n')}
+${lines.map(({ what, when }) => markup`<li style="margin-bottom:8px"><b>${what}</b><br>${when}</li>`)}
 </ul>
-<p>${escapeHtml(closing)}</p>
-</div>`,
+<p>${closing}</p>
+</div>`.source,
   };
 }
