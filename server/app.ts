@@ -17,6 +17,7 @@ import { purgeJob } from './purge/purge';
 import { reminderRoutes } from './reminders/routes';
 import { syncRoutes } from './sync/routes';
 import { teamRoutes } from './team/routes';
+import { takeTurns } from './turns';
 import { securityHeaders } from './web/headers';
 import { serveSite } from './web/site';
 
@@ -41,6 +42,7 @@ const api: Routes = async (app, deps) => {
   });
   app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
   requireAccounts(app, deps.db);
+  takeTurns(app);
 
   app.get('/health', { config: { public: true } }, async () => {
     await sql`select 1`.execute(deps.db);

@@ -11,6 +11,8 @@ type ByKey = { Params: { key: string } };
 /** Types that cannot carry a script. Everything else is served as plain bytes. */
 const HARMLESS = /^image\/(jpeg|png|webp)$/;
 
+const streamed = { config: { streams: true }, compress: false } as const;
+
 const findMedia = (db: Db, teamId: string, key: string) =>
   db.selectFrom('media').selectAll().where('team_id', '=', teamId).where('key', '=', key).executeTakeFirst();
 
@@ -25,7 +27,7 @@ export const mediaRoutes: Routes = async (app, { db, clock, settings: { dataDir 
     if (!HARMLESS.test(headers['content-type'] ?? '')) headers['content-type'] = 'application/octet-stream';
   });
 
-  app.put<ByKey>('/media/:key', async ({ account: { teamId }, params: { key }, headers, raw }) => {
+  app.put<ByKey>('/media/:key', streamed, async ({ account: { teamId }, params: { key }, headers, raw }) => {
     if (Number(headers['content-length']) > MEDIA_BYTES) throw new Refusal(413, 'tooLarge');
     await receive(dataDir, raw, async ({ sha256, moveTo }) => {
       if (/^sha256-[0-9a-f]{64}$/i.test(key) && key.toLowerCase() !== `sha256-${sha256}`) {
@@ -51,7 +53,7 @@ export const mediaRoutes: Routes = async (app, { db, clock, settings: { dataDir 
     return { key };
   });
 
-  app.get<ByKey>('/media/:key', { compress: false }, async ({ account: { teamId }, params }, reply) => {
+  app.get<ByKey>('/media/:key', streamed, async ({ account: { teamId }, params }, reply) => {
     const stored = await findMedia(db, teamId, params.key);
     const file =
       stored &&

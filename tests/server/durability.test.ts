@@ -9,7 +9,7 @@ import {
   clientOf,
   freshData,
   postgresUrl,
-  pullAll,
+  pullChanges,
   pushAll,
   signUpAt,
   until,
@@ -68,7 +68,7 @@ test('whatever was acknowledged survives kill -9', async () => {
 
     server = await command.serve(env);
     const client = clientOf(server.url, token);
-    expect(idsIn((await pullAll(client)).changes)).toEqual(expect.arrayContaining(writing.records));
+    expect(idsIn((await pullChanges(client)).changes)).toEqual(expect.arrayContaining(writing.records));
     for (const [key, bytes] of writing.files)
       expect((await client.get(`/media/${key}`)).bytes.equals(bytes)).toBe(true);
   }
@@ -120,7 +120,7 @@ test('two processes start at once on one database, and a pull misses none of the
     const seen: string[] = [];
     for (let since: string | undefined, last = false; !last;) {
       last = !pushing;
-      const page = await pullAll(client, since);
+      const page = await pullChanges(client, since);
       seen.push(...idsIn(page.changes.filter(({ entity }) => entity === 'client')));
       since = page.since;
     }
@@ -137,7 +137,7 @@ test('a backup made during writes is consistent, and restores under a new epoch'
   const folder = (await freshEnv({ embedded: true })).DATA_DIR;
   const server = await command.serve(env);
   const owner = await signUpAt(server.url);
-  const { epoch } = await pullAll(owner);
+  const { epoch } = await pullChanges(owner);
   const writing = keepWriting(owner);
   await until(() => writing.records.length >= 10);
 
@@ -151,7 +151,7 @@ test('a backup made during writes is consistent, and restores under a new epoch'
   expect(await command.run(['restore', folder], target)).toMatchObject({ code: 0, stderr: '' });
   const restored = await command.serve(target);
   const client = clientOf(restored.url, owner.token);
-  const after = await pullAll(client);
+  const after = await pullChanges(client);
   expect(after.epoch).not.toBe(epoch);
   expect(idsIn(after.changes)).toEqual(expect.arrayContaining(earlier));
   for (const { payload } of after.changes.filter(({ entity }) => entity === 'photo')) {
@@ -177,13 +177,13 @@ test('there is no backup of nothing, and no restore from nothing', async () => {
     const server = await command.serve(env);
     const owner = await signUpAt(server.url);
     await owner.put('/media/photo', Buffer.from('photo'));
-    const { epoch } = await pullAll(owner);
+    const { epoch } = await pullChanges(owner);
 
     expect((await command.run(['backup', folder], env)).stdout).toContain('pg_dump');
     await rm(join(env.DATA_DIR, 'media'), { recursive: true });
     expect((await command.run(['restore', folder], env)).code).toBe(0);
     expect((await owner.get('/media/photo')).bytes.toString()).toBe('photo');
-    expect((await pullAll(owner)).epoch).not.toBe(epoch);
+    expect((await pullChanges(owner)).epoch).not.toBe(epoch);
     await server.end();
   },
 );

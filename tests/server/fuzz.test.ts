@@ -1,7 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { COMPANY_ID, schemas } from '@/domain/records';
-import { deletionOf, PASSWORD, pullAll, pushAll, upsert, type TestAccount, type TestServer } from './support';
+import {
+  deletionOf,
+  PASSWORD,
+  pullChanges,
+  pushAll,
+  upsert,
+  type TestAccount,
+  type TestServer,
+} from './support';
 import { startWithRoutes } from './support/routes';
 
 const SEED = Number(process.env.FUZZ_SEED ?? 7);
@@ -211,7 +219,7 @@ test('a damaged record is stored or refused alone, and breaks neither pull nor b
       );
     }
     await server.runBackground();
-    expect((await pullAll(owner)).changes.map(({ entityId }) => entityId)).toContain(bystander.entityId);
+    expect((await pullChanges(owner)).changes.map(({ entityId }) => entityId)).toContain(bystander.entityId);
     expect((await owner.get('/reminders')).status).toBe(200);
   }
 });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   clientOf,
   deletionOf,
-  pullAll,
+  pullChanges,
   pushAll,
   upsert,
   type Client,
@@ -47,7 +47,7 @@ let before: unknown;
 
 /** All that the team can see of itself. */
 async function teamState() {
-  const { changes } = await pullAll(owner);
+  const { changes } = await pullChanges(owner);
   const views = await Promise.all(
     ['/team', '/reminders', '/media/site-photo'].map((path) => owner.get(path)),
   );
@@ -119,7 +119,7 @@ test('another team reads and changes nothing, even with the same ids and keys', 
 test('another team cannot tell what exists from what does not', async () => {
   const other = await server.signUp();
   const answers = async (key: string, userId: string, clientId: string) => {
-    const inspection = { ...upsert('inspection', { clientId, date: '2027-01-06' }), id: client.id };
+    const inspection = upsert('inspection', { clientId, date: '2027-01-06' });
     const all = [
       await other.get(`/media/${key}`),
       await other.put(`/media/${key}`, Buffer.from('theirs')),

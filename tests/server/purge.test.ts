@@ -5,7 +5,7 @@ import { mediaFolderIn, uploadsFolderIn } from '@/server/media/files';
 import {
   DAY,
   deletionOf,
-  pullAll,
+  pullChanges,
   pushAll,
   startTestServer,
   upsert,
@@ -49,7 +49,7 @@ test('deleted content and its files go after 30 days, and the tombstone stays', 
   expect(await stored()).not.toContain('deleted.pdf');
   expect([await has('deleted'), await has('kept')]).toEqual([false, true]);
   expect(await files()).toHaveLength(1);
-  const { changes } = await pullAll(owner);
+  const { changes } = await pullChanges(owner);
   expect(changes.find(({ entityId }) => entityId === deleted.entityId).op).toBe('delete');
 });
 
