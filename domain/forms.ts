@@ -1,4 +1,4 @@
-import { mixed, string, type AnyObjectSchema } from 'yup';
+import { mixed, string, type AnyObjectSchema, type NumberSchema } from 'yup';
 import { changedFields, type Command, type Fields } from './commands/edits';
 import { save, saveWithFile, type StoredFile } from './commands/records';
 import { saveRiskLevel } from './commands/riskLevels';
@@ -83,12 +83,24 @@ export const documentForm: RecordForm<
     file === undefined ? save('document', id, fields) : saveWithFile('document', id, fields, file),
 };
 
+/** A number pad may type Arabic, Persian or full-width digits, whose last four bits are their value. */
+const numberOf = (typed: string): number =>
+  Number(
+    typed.replace(/[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g, (digit) => String(digit.charCodeAt(0) % 16)),
+  );
+
+const reviewSchema = schemas.device.pick(['lastReview']).shape({
+  cycleMonths: (schemas.device.fields.cycleMonths as NumberSchema).transform((_, typed: string) =>
+    numberOf(typed),
+  ),
+});
+
 export const deviceForm: RecordForm<
   'device',
   { name: string; serial: string; lastReview: Day | null; cycleMonths: string }
 > = {
   entity: 'device',
-  schema: schemas.device.pick(['name', 'serial', 'lastReview', 'cycleMonths']),
+  schema: schemas.device.pick(['name', 'serial']).concat(reviewSchema),
   blank: { name: '', serial: '', lastReview: null, cycleMonths: '12' },
   valuesOf: ({ name, serial, lastReview, cycleMonths }) => ({
     name,
@@ -100,15 +112,15 @@ export const deviceForm: RecordForm<
     name: name.trim(),
     serial: serial.trim(),
     lastReview: lastReview ?? undefined,
-    cycleMonths: Number(cycleMonths),
+    cycleMonths: numberOf(cycleMonths),
   }),
   save: (id, fields) => save('device', id, fields),
 };
 
 /** The next review by what the form holds, once that is enough to tell. */
 export function nextReviewOf({ lastReview, cycleMonths }: (typeof deviceForm)['blank']): Day | null {
-  const known = schemas.device.pick(['lastReview', 'cycleMonths']).isValidSync({ lastReview, cycleMonths });
-  return known && lastReview ? nextReview({ lastReview, cycleMonths: Number(cycleMonths) }) : null;
+  const known = reviewSchema.isValidSync({ lastReview, cycleMonths });
+  return known && lastReview ? nextReview({ lastReview, cycleMonths: numberOf(cycleMonths) }) : null;
 }
 
 export const qualificationForm: RecordForm<

@@ -1,9 +1,10 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, type Href } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReminderWarning } from '@/components/reminders/ReminderWarning';
 import { FormChips, FormText } from '@/components/ui/form';
+import { goBack } from '@/components/ui/goBack';
 import { Columns, Section } from '@/components/ui/Section';
 import { clientForm } from '@/domain/forms';
 import { EditorPage } from './EditorPage';
@@ -17,19 +18,28 @@ export function ClientEditor(): ReactElement {
   const editor = useEditor(clientForm, { id });
   const deleteClient = useDeleteClient();
   const { control } = editor.form;
+  const back: Href = editor.isNew ? '/' : `/clients/${id}`;
+  const onSaved = () => (editor.isNew ? router.dismissTo(`/?client=${editor.id}`) : goBack(back));
+  const save = async () => (await editor.save()) && onSaved();
   return (
     <EditorPage
       editor={editor}
       kind="client"
       icon={kindIcons.client}
-      back={editor.isNew ? '/' : `/clients/${id}`}
-      onSaved={editor.isNew ? () => router.dismissTo(`/?client=${editor.id}`) : undefined}
+      back={back}
+      onSaved={onSaved}
       onDelete={() => deleteClient(id)}
       onDeleted={() => router.dismissTo('/')}
     >
       <Section title={t('editor.details')} icon={kindIcons.client}>
         <Columns>
-          <FormText control={control} name="name" label={t('fields.name')} autoCapitalize="words" />
+          <FormText
+            control={control}
+            name="name"
+            label={t('fields.name')}
+            autoCapitalize="words"
+            onSubmitEditing={save}
+          />
           <FormText
             control={control}
             name="contactEmail"
@@ -37,6 +47,7 @@ export function ClientEditor(): ReactElement {
             inputMode="email"
             autoCapitalize="none"
             autoCorrect={false}
+            onSubmitEditing={save}
           />
         </Columns>
         <FormText control={control} name="note" label={t('clients.note')} multiline />

@@ -32,7 +32,7 @@ interface Props<Values extends object> {
 export function EditorPage<Values extends object>(props: Props<Values>): ReactElement {
   const { editor, kind, icon, back, onDelete, footer, children } = props;
   const { t } = useTranslation();
-  const client = useDataset().get('client', editor.clientId);
+  const client = useDataset().get('client', kind === 'client' ? editor.id : editor.clientId);
   if (!editor.found) return <NotFound />;
 
   const leave = () => goBack(back);
@@ -73,7 +73,7 @@ export function EditorPage<Values extends object>(props: Props<Values>): ReactEl
     >
       {editor.restored && (
         <Notice message={t('editor.restored')}>
-          <Button label={t('editor.discard')} variant="secondary" onPress={editor.discard} />
+          <Button label={t('unsaved.discard')} variant="secondary" onPress={editor.discard} />
         </Notice>
       )}
       {children}

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ItemReminders } from '@/components/reminders/ItemReminders';
 import { ReminderWarning } from '@/components/reminders/ReminderWarning';
 import { Section } from '@/components/ui/Section';
 import { remove } from '@/domain/commands/records';
@@ -43,6 +44,7 @@ export function ItemPage<Values extends object>(props: Props<Values>): ReactElem
         {children}
       </Section>
       {client && <ReminderWarning client={client} />}
+      <ItemReminders itemId={editor.id} />
     </EditorPage>
   );
 }

@@ -9,7 +9,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { confirm } from '@/components/ui/confirm';
+import { askToDiscard } from '@/components/inspections/useLeaveQuestion';
 import { useAction } from '@/components/ui/useAction';
 import { changedFields } from '@/domain/commands/edits';
 import { submitForm, type RecordForm } from '@/domain/forms';
@@ -105,8 +105,7 @@ export function useEditor<E extends Entity, Values extends object>(
   }
 
   async function discard(): Promise<boolean> {
-    const question = { title: t('editor.discardTitle'), action: t('editor.discard'), danger: true };
-    if (dirty && !(await confirm(question))) return false;
+    if (dirty && !(await askToDiscard())) return false;
     settle(stored);
     return true;
   }

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -21,6 +21,24 @@ import { centreOf, isInFrame, MARGIN, MAX_ZOOM, place, pointOf, spotAt, WHOLE, z
 /** The frame leaves room for the page's header and footer, and on narrow screens for a marker's note. */
 const ROOM = { desktop: 380, narrow: 460 };
 const LEAST_HEIGHT = 240;
+
+/** A file that is on the device opens well within this time. */
+const OPENING_MILLISECONDS = 1000;
+
+function Missing(): ReactElement | null {
+  const { t } = useTranslation();
+  const [overdue, setOverdue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(setOverdue, OPENING_MILLISECONDS, true);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!overdue) return null;
+  return (
+    <View className="pointer-events-none absolute end-4 start-4 top-4">
+      <Notice tone="neutral" message={t('photos.missing')} />
+    </View>
+  );
+}
 
 interface Props {
   file: StoredFile;
@@ -126,11 +144,7 @@ export function PlanCanvas({ file, markers, selected, actions, children }: Props
           {children}
         </View>
       </View>
-      {!uri && (
-        <View className="absolute end-4 start-4 top-4 pointer-events-none">
-          <Notice tone="neutral" message={t('photos.missing')} />
-        </View>
-      )}
+      {!uri && <Missing />}
     </Card>
   );
 }

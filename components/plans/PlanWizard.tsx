@@ -55,6 +55,11 @@ export function PlanWizard(): ReactElement {
     if (!editor.dirty || (await save())) router.push(`/plans/${editor.id}/export`);
   }
 
+  const titleCard = (
+    <Card className="p-4">
+      <FormText control={editor.form.control} name="title" label={t('fields.title')} />
+    </Card>
+  );
   const footer = file && (
     <>
       <Button
@@ -102,17 +107,18 @@ export function PlanWizard(): ReactElement {
           </View>
           <View className="gap-4 lg:w-80">
             <MarkerList markers={markers} selection={selection} actions={actions} />
-            <Card className="p-4">
-              <FormText control={editor.form.control} name="title" label={t('fields.title')} />
-            </Card>
+            {titleCard}
           </View>
         </View>
       ) : (
-        <Card>
-          <Empty icon={kindIcons.plan} title={t('clients.emptyHint.plan')}>
-            <Button label={t('plans.chooseImage')} icon={ImagePlus} busy={picking} onPress={choose} />
-          </Empty>
-        </Card>
+        <>
+          {titleCard}
+          <Card>
+            <Empty icon={kindIcons.plan} title={t('clients.emptyHint.plan')}>
+              <Button label={t('plans.chooseImage')} icon={ImagePlus} busy={picking} onPress={choose} />
+            </Empty>
+          </Card>
+        </>
       )}
     </EditorPage>
   );
