@@ -5,17 +5,21 @@ import { memo, useCallback, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type TextInput } from 'react-native';
 import { kindIcons } from '@/components/clients/kinds';
-import { Button } from '@/components/ui/Button';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Empty } from '@/components/ui/Empty';
+import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
+import { Spinner } from '@/components/ui/Spinner';
 import type { PanelState } from '@/domain/panel/address';
 import { summariesOf, totalsOf, type ClientSummary } from '@/domain/panel/summary';
 import type { Status } from '@/domain/panel/worklist';
 import { useDataset } from '@/hooks/useDataset';
 import { useFormat } from '@/hooks/useFormat';
+import { useCaughtUp } from '@/hooks/useSync';
 import { useToday } from '@/hooks/useToday';
 import { useWidth } from '@/hooks/useWidth';
+import { useConnection } from '@/services/sync';
 import { ClientList } from './clients/ClientList';
 import { DetailPane } from './detail/DetailPane';
 import { listenForKeys } from './keyboard';
@@ -117,27 +121,33 @@ export function Panel(): ReactElement {
   const format = useFormat();
   const data = useDataset();
   const today = useToday();
+  const { phone } = useWidth();
+  const caughtUp = useCaughtUp();
+  const arriving = useConnection(({ state }) => !caughtUp && state !== 'offline' && state !== 'error');
   const [state, change] = usePanelState();
   const summaries = useMemo(() => summariesOf(data, today, i18n.language), [data, today, i18n.language]);
-  const newClient = (
-    <Button label={t('create.client')} icon={Plus} onPress={() => router.push('/clients/new')} />
-  );
-  const empty = summaries.length === 0;
+  const newClient = { label: t('create.client'), icon: Plus, onPress: () => router.push('/clients/new') };
+  const first = !arriving && summaries.length === 0;
   return (
     <Page
       title={t('menu.panel')}
       subtitle={format.day(today)}
       icon={LayoutDashboard}
-      actions={!empty && newClient}
-      scroll={empty}
+      actions={
+        !first && (phone ? <IconButton {...newClient} variant="primary" /> : <Button {...newClient} />)
+      }
+      scroll={first}
       fluid
     >
-      {empty ? (
+      {!caughtUp && !arriving && <Notice tone="upcoming" message={t('panel.incomplete')} />}
+      {first ? (
         <Card>
           <Empty icon={kindIcons.client} title={t('panel.firstClient')}>
-            {newClient}
+            <Button {...newClient} />
           </Empty>
         </Card>
+      ) : arriving ? (
+        <Spinner />
       ) : (
         <Board summaries={summaries} state={state} change={change} />
       )}

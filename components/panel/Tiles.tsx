@@ -51,11 +51,11 @@ const Tile = memo(function Tile({ name, value, active, change }: TileProps) {
       aria-label={t('panel.figure', { label, value: format.number(value) })}
       aria-pressed={active}
       onPress={press}
-      className={`flex-1 rounded-xl border px-3 py-2.5 active:bg-brand-edge md:px-4 md:py-3 web:shadow-sm ${active ? 'border-brand bg-brand-tint' : 'border-hairline bg-card hover:border-slate-400'}`}
+      className={`flex-1 rounded-xl border px-3 py-2.5 active:bg-brand-edge md:px-4 md:py-3 web:shadow-card ${active ? 'border-brand bg-brand-tint' : 'border-hairline bg-card hover:border-slate-400'}`}
     >
       <View className="flex-row items-start gap-2">
-        <View className="flex-1 gap-0.5">
-          <Text variant="label" className="uppercase tracking-wide web:hyphens-auto">
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 md:flex-col md:flex-nowrap md:items-stretch md:gap-0.5">
+          <Text variant="label" className="max-w-full uppercase web:hyphens-auto md:tracking-wide">
             {label}
           </Text>
           <Text variant="figure" style={{ color: tone ? tones[tone].text : colors.brand.DEFAULT }}>

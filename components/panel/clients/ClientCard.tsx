@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { RiskPill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { CountButtons } from '../CountButtons';
 import { keyRow, keyScope } from '../keyMarks';
+import { RiskMark } from '../RiskMark';
 import { columnLabels, rowName, type RowProps } from './columns';
 
 /** What a table row shows, for screens below 1024 px. */
@@ -28,7 +28,7 @@ export const ClientCard = memo(function ClientCard(props: RowProps): ReactElemen
           <Text variant="subheading" className="flex-1">
             {client.name}
           </Text>
-          <View className="max-w-[35%]">{risk && <RiskPill label={risk.label} color={risk.color} />}</View>
+          <View className="max-w-[35%]">{risk && <RiskMark level={risk} />}</View>
           <Icon icon={ChevronRight} mirror />
         </View>
         <View className="flex-row flex-wrap gap-x-4">

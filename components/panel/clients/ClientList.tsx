@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { SelectControl } from '@/components/ui/controls/SelectControl';
@@ -14,6 +14,7 @@ import { ClientRow } from './ClientRow';
 import { ColumnHeads } from './ColumnHeads';
 import { columnLabels } from './columns';
 import { useClientRows } from './useClientRows';
+import { useTableScroll } from './useTableScroll';
 
 const ARROWS = { ascending: '↑', descending: '↓' };
 const keyOf = ({ client }: ClientSummary): string => client.id;
@@ -41,13 +42,10 @@ export function ClientList({ summaries, state, change, openClient, lead }: ListP
   const { t } = useTranslation();
   const shortDay = useShortDay();
   const rows = useClientRows(summaries, state);
-  const list = useRef<FlatList<ClientSummary>>(null);
   const Row = lead ? ClientCard : ClientRow;
   const table = !lead;
 
-  useEffect(() => {
-    if (table) list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [table, state.sort, state.q, state.attention]);
+  const { onMeasure, ...scrolling } = useTableScroll(rows, state);
 
   const noMatch = <NoMatch onClear={() => change({ q: '', attention: false })} />;
   if (table && rows.length === 0) return noMatch;
@@ -64,7 +62,7 @@ export function ClientList({ summaries, state, change, openClient, lead }: ListP
       {table && <ColumnHeads sort={state.sort} change={change} />}
       <FlatList
         {...LIST_WINDOW}
-        ref={list}
+        {...(table && scrolling)}
         data={rows}
         keyExtractor={keyOf}
         className={table ? 'web:[scrollbar-gutter:stable] web:[scrollbar-width:thin]' : ''}
@@ -75,6 +73,7 @@ export function ClientList({ summaries, state, change, openClient, lead }: ListP
             selected={item.client.id === state.client}
             shortDay={shortDay}
             onOpen={openClient}
+            onMeasure={onMeasure}
           />
         )}
         ListHeaderComponent={

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { RiskPill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { COUNTS } from '@/domain/status';
 import { useFormat } from '@/hooks/useFormat';
 import { keyRow } from '../keyMarks';
+import { RiskMark } from '../RiskMark';
 import { columnWidths, rowName, type RowProps } from './columns';
 
 const FIGURES = {
@@ -18,7 +18,7 @@ const NO_VALUE = '–';
 
 /** A row of the table. Tab stops only at the first and the selected row; the arrows reach the others. */
 export const ClientRow = memo(function ClientRow(props: RowProps): ReactElement {
-  const { summary, index, selected, shortDay, onOpen } = props;
+  const { summary, index, selected, shortDay, onOpen, onMeasure } = props;
   const { client, counts, risk } = summary;
   const { t } = useTranslation();
   const format = useFormat();
@@ -30,6 +30,7 @@ export const ClientRow = memo(function ClientRow(props: RowProps): ReactElement 
       accessible={false}
       tabIndex={-1}
       onPress={open}
+      onLayout={({ nativeEvent }) => onMeasure(client.id, nativeEvent.layout.height)}
       className={`flex-row border-b border-hairline ${selected ? 'bg-brand-tint' : 'hover:bg-page active:bg-brand-tint'}`}
     >
       <View role="cell" className={columnWidths.name}>
@@ -44,9 +45,11 @@ export const ClientRow = memo(function ClientRow(props: RowProps): ReactElement 
         >
           <Text variant="strong">{client.name}</Text>
           {!!client.note && (
-            <Text variant="caption" numberOfLines={1}>
-              {client.note}
-            </Text>
+            <View className="hidden xl:flex">
+              <Text variant="caption" numberOfLines={2}>
+                {client.note}
+              </Text>
+            </View>
           )}
         </Pressable>
       </View>
@@ -68,8 +71,8 @@ export const ClientRow = memo(function ClientRow(props: RowProps): ReactElement 
           </Pressable>
         </View>
       ))}
-      <View role="cell" className={`items-center justify-center px-1 ${columnWidths.risk}`}>
-        {risk ? <RiskPill label={risk.label} color={risk.color} /> : <Text variant="soft">{NO_VALUE}</Text>}
+      <View role="cell" className={`justify-center ps-2 ${columnWidths.risk}`}>
+        {risk ? <RiskMark level={risk} /> : <Text variant="soft">{NO_VALUE}</Text>}
       </View>
       {(['nextDue', 'lastInspection'] as const).map((column) => (
         <View key={column} role="cell" className={`justify-center px-1 ${columnWidths[column]}`}>

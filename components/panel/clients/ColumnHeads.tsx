@@ -6,9 +6,12 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/config/theme';
-import { COLUMNS, directionOf, nextSort, type Sort } from '@/domain/panel/clientList';
+import { COLUMNS, directionOf, nextSort, type Column, type Sort } from '@/domain/panel/clientList';
 import type { ChangePanel } from '../usePanelState';
 import { columnLabels, columnWidths } from './columns';
+
+/** Columns of words are aligned at their start, the others centred. */
+const INSETS: Partial<Record<Column, string>> = { name: 'px-4', risk: 'ps-2' };
 
 interface Props {
   sort: Sort;
@@ -24,22 +27,22 @@ export const ColumnHeads = memo(function ColumnHeads({ sort, change }: Props): R
     >
       {COLUMNS.map((column) => {
         const direction = directionOf(sort, column);
-        const first = column === 'name';
+        const inset = INSETS[column];
         return (
           <View key={column} role="columnheader" aria-sort={direction} className={columnWidths[column]}>
             <Pressable
               role="button"
               onPress={() => change({ sort: nextSort(sort, column) })}
-              className={`ring-inside min-h-12 grow justify-center py-2 hover:bg-neutral-fill active:bg-hairline ${first ? 'px-4' : 'items-center px-0.5'}`}
+              className={`ring-inside min-h-12 grow justify-center py-2 hover:bg-neutral-fill active:bg-hairline ${inset ?? 'items-center px-0.5'}`}
             >
               <Text
                 variant="label"
-                className={`max-w-full web:hyphens-auto ${first ? '' : 'text-center'} ${direction ? 'text-brand' : ''}`}
+                className={`max-w-full web:hyphens-auto ${inset ? '' : 'text-center'} ${direction ? 'text-brand' : ''}`}
               >
                 {t(columnLabels[column])}
               </Text>
               {direction && (
-                <View className={`absolute -bottom-0.5 ${first ? 'start-6' : ''}`}>
+                <View className={`absolute -bottom-0.5 ${inset ? 'start-4' : ''}`}>
                   <Icon
                     icon={direction === 'ascending' ? ChevronUp : ChevronDown}
                     size={14}

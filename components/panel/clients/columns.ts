@@ -33,6 +33,7 @@ export interface RowProps {
   selected: boolean;
   shortDay: (day: Day) => string;
   onOpen: OpenClient;
+  onMeasure: (clientId: string, height: number) => void;
 }
 
 export const rowName = (t: TFunction, { client, counts }: ClientSummary): string =>

@@ -5,7 +5,6 @@ import { Pressable, View } from 'react-native';
 import { kindIcons } from '@/components/clients/kinds';
 import { Thumbnail } from '@/components/photos/Thumbnail';
 import { Icon } from '@/components/ui/Icon';
-import { RiskPill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { photosOf, printKeyOf } from '@/domain/findings';
 import { detailOf, personOf, titleOf } from '@/domain/panel/worklist';
@@ -13,6 +12,7 @@ import type { Item } from '@/domain/status';
 import { useDataset } from '@/hooks/useDataset';
 import { keyRow, keyScope } from '../keyMarks';
 import type { OpenClient } from '../lists';
+import { RiskMark } from '../RiskMark';
 import { DuePill } from './DuePill';
 import { ItemDetails } from './ItemDetails';
 import { MainAction } from './MainAction';
@@ -50,9 +50,13 @@ export const ItemRow = memo(function ItemRow({
     personOf(item) || detailOf(item),
   ];
   const pills = (
-    <View className={wide ? 'max-w-[30%] items-end gap-1' : 'flex-row flex-wrap gap-1.5 pt-1'}>
+    <View
+      className={
+        wide ? 'max-w-[35%] items-end gap-1' : 'flex-row flex-wrap items-center gap-x-3 gap-y-1 pt-1'
+      }
+    >
       <DuePill item={item} />
-      {risk && <RiskPill label={risk.label} color={risk.color} />}
+      {risk && <RiskMark level={risk} />}
     </View>
   );
   return (
@@ -84,7 +88,7 @@ export const ItemRow = memo(function ItemRow({
           </View>
           {wide && pills}
         </Pressable>
-        <View className={wide ? 'w-44' : ''}>
+        <View className={wide ? 'w-36' : ''}>
           <MainAction item={item} compact={!wide} />
         </View>
       </View>

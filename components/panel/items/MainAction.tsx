@@ -10,6 +10,7 @@ import { save } from '@/domain/commands/records';
 import { titleOf } from '@/domain/panel/worklist';
 import type { Item } from '@/domain/status';
 import { useToday } from '@/hooks/useToday';
+import { QuickTarget } from './QuickTarget';
 import { RenewDialog } from './RenewDialog';
 import { useItemAction } from './useItemAction';
 
@@ -40,11 +41,13 @@ export function MainAction({ item, compact }: { item: Item; compact?: boolean })
 
   return (
     <>
-      {compact ? (
-        <IconButton label={name} icon={icons[action]} variant="secondary" onPress={press} />
-      ) : (
-        <Button label={label} aria-label={name} icon={icons[action]} variant="secondary" onPress={press} />
-      )}
+      <QuickTarget tip={compact ? label : undefined}>
+        {compact ? (
+          <IconButton label={name} icon={icons[action]} variant="secondary" onPress={press} />
+        ) : (
+          <Button label={label} aria-label={name} variant="secondary" onPress={press} />
+        )}
+      </QuickTarget>
       {renewing && (item.kind === 'document' || item.kind === 'qualification') && (
         <RenewDialog item={item} onClose={() => setRenewing(false)} />
       )}
