@@ -21,8 +21,8 @@ export interface SyncMark {
   caughtUp: boolean;
   /** Server time minus device time, in milliseconds. */
   clockOffset: number;
-  /** Server time at which `clockOffset` was last known to be right. */
-  checkedAt?: Instant;
+  /** Server time of the last pull that changed anything. */
+  lastContact?: Instant;
 }
 
 export const SYNC_MARK = 'sync/mark';
@@ -32,6 +32,7 @@ export const syncMark = (replica: Replica): SyncMark =>
 
 export const stamperOf = ({ replica, clock, newId }: Device): Stamper => ({
   now: instantAt(clock() + syncMark(replica).clockOffset),
+  lastContact: syncMark(replica).lastContact,
   newId,
 });
 

@@ -25,6 +25,7 @@ const depthOf = ({ entity, record }: Entry): number =>
 
 export interface Stamper {
   now: Instant;
+  lastContact?: Instant;
   newId: () => string;
 }
 
@@ -63,10 +64,8 @@ export function enqueue(replica: Replica, batch: Batch, edits: readonly Edit[], 
     // An unsent edit's own stamp is no floor: it came from the same, possibly wrong, clock.
     const after = unsent && unsent.stamp === edit.after ? justAfter(unsent.after) : edit.after;
     batch.put(entity, edit.payload);
-    batch.put('op', {
-      ...op,
-      edit: after ? { at: stamper.now, stamp: edit.payload.updatedAt, after } : unsent,
-    });
+    const timing = { at: stamper.now, notBefore: stamper.lastContact, stamp: edit.payload.updatedAt };
+    batch.put('op', { ...op, edit: after ? { ...timing, after } : unsent });
     const known = before ? mediaOf(before) : [];
     for (const id of mediaOf(entry)) if (!known.includes(id)) batch.put('upload', { id, failures: 0 });
   }

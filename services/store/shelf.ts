@@ -49,7 +49,7 @@ export function openShelf(accountId: string): Shelf {
     const head = stored.get(journalKey(0));
     if (!head) return undefined;
     try {
-      const parts = Number.parseInt(head, 10);
+      const parts = Number(/^(\d+):\[\[/.exec(head)![1]);
       let text = head.slice(head.indexOf(':') + 1);
       for (let part = 1; part < parts && stored.has(journalKey(part)); part++)
         text += stored.get(journalKey(part));

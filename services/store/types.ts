@@ -31,7 +31,15 @@ export interface PendingOp {
   /** Set for a delete. An upsert sends the record as it is at that moment. */
   tombstone?: Tombstone;
   /** What it takes to stamp the edit again should the clock turn out to have been wrong. */
-  edit?: { at: Instant; stamp: Instant; after: Instant };
+  edit?: {
+    /** The corrected clock's reading when it was saved. */
+    at: Instant;
+    /** Server time of the last contact before that. */
+    notBefore?: Instant;
+    stamp: Instant;
+    /** The stamp of the version that it changes. */
+    after: Instant;
+  };
   /** Why the server refused it. */
   rejected?: string;
 }

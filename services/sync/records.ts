@@ -70,7 +70,7 @@ function store(device: Device, { changes, since, epoch, more, now }: PullAnswer)
   return device.replica.write((batch) => {
     const mark = syncMark(device.replica);
     takeChanges(device, batch, changes);
-    batch.setLocal(SYNC_MARK, { ...mark, since, epoch, caughtUp: mark.caughtUp || !more, checkedAt: now });
+    batch.setLocal(SYNC_MARK, { ...mark, since, epoch, caughtUp: mark.caughtUp || !more, lastContact: now });
   });
 }
 
