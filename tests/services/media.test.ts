@@ -1,0 +1,85 @@
+import { syncInTurn, twoDevices } from './support/scenes';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { addPhotos, removePhoto } from '@/domain/commands/findings';
+import { ApiError } from '@/services/api';
+import { sweepFiles } from '@/services/sync/sweep';
+import { hasFailed, waitingUploads } from '@/services/sync/uploads';
+import { DAY, startTestServer, type TestServer } from '../server/support';
+
+let server: TestServer;
+beforeAll(async () => void (server = await startTestServer({ now: '2027-01-06T08:00:00.000Z' })));
+afterAll(() => server.stop());
+
+async function withPhoto(text?: string) {
+  const scene = await twoDevices(server);
+  const photo = await scene.a.takePhoto(text);
+  await scene.a.perform(addPhotos(scene.inspection, scene.finding, [photo]));
+  return { ...scene, photo };
+}
+
+test('a second device gets the print copy unasked and the full photo on demand', async () => {
+  const { a, b, photo } = await withPhoto();
+  await syncInTurn(a, b);
+  expect(await b.files.keys()).toEqual([photo.printKey]);
+  expect(await b.downloader.fetch(photo.remoteKey)).toEqual(await a.files.read(photo.remoteKey));
+});
+
+test('an upload is retried five times with growing waits, then waits for the user', async () => {
+  const { a } = await withPhoto();
+  const { upload } = a.remote;
+  a.remote.upload = jest.fn().mockRejectedValue(new ApiError('Broken', 500));
+  const waits = [];
+  for (let wait; (wait = await a.uploader.run()) < Infinity; server.advance(wait)) waits.push(wait);
+
+  expect(waits).toEqual([1000, 2000, 4000, 8000, 16_000]);
+  expect(waitingUploads(a.replica).map(hasFailed)).toEqual([true, true]);
+
+  a.remote.upload = upload;
+  await a.uploader.retryFailed();
+  await a.sync();
+  expect(waitingUploads(a.replica)).toEqual([]);
+});
+
+test('being offline uses up no retry', async () => {
+  const { a } = await withPhoto();
+  a.call = () => Promise.reject(new ApiError('No signal'));
+  for (let tries = 0; tries < 10; tries++) await expect(a.uploader.run()).rejects.toThrow('No signal');
+  expect(waitingUploads(a.replica).map(({ failures }) => failures)).toEqual([0, 0]);
+});
+
+test('field case 15: after an upload that is cut halfway, a second device gets nothing or all of it', async () => {
+  const { account, a, b, photo } = await withPhoto('pixels '.repeat(100_000));
+  const bytes = await a.files.read(photo.remoteKey);
+  const cut = request(`${server.url}/media/${photo.remoteKey}`, {
+    method: 'PUT',
+    headers: {
+      authorization: `Bearer ${account.token}`,
+      'content-length': bytes.length,
+      'content-type': 'image/jpeg',
+    },
+  });
+  await new Promise((sent) => cut.write(bytes.subarray(0, bytes.length / 2), sent));
+  await expect(b.downloader.fetch(photo.remoteKey)).rejects.toMatchObject({ status: 404 });
+  cut.destroy();
+  await once(cut, 'error');
+  await expect(b.downloader.fetch(photo.remoteKey)).rejects.toMatchObject({ status: 404 });
+
+  await a.sync();
+  expect(Buffer.from(await b.downloader.fetch(photo.remoteKey)).equals(bytes)).toBe(true);
+});
+
+test('the sweep frees a removed photo, and spares files in use, in a draft or just stored', async () => {
+  const { a, inspection, finding, photo } = await withPhoto();
+  const removed = await a.takePhoto();
+  await a.perform(addPhotos(inspection, finding, [removed]));
+  await a.sync();
+  await a.perform(removePhoto(finding, removed.id));
+  const drafted = await a.storeFile('attachment');
+  await a.replica.write((batch) => batch.setLocal('draft', { file: { remoteKey: drafted } }));
+  server.advance(DAY);
+  const fresh = await a.storeFile('just picked');
+  await sweepFiles(a);
+
+  expect((await a.files.keys()).sort()).toEqual([photo.printKey, photo.remoteKey, drafted, fresh].sort());
+});

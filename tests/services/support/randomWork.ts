@@ -1,0 +1,107 @@
+import { deleteClient } from '@/domain/commands/clients';
+import type { Command } from '@/domain/commands/edits';
+import * as findings from '@/domain/commands/findings';
+import { deleteInspection, saveInspection } from '@/domain/commands/inspections';
+import { countTemplateUse, remove, save, saveWithFile } from '@/domain/commands/records';
+import { deleteRiskLevel, moveRiskLevel, saveRiskLevel } from '@/domain/commands/riskLevels';
+import { addSignature, clearSignatures, lockReport, reopenReport } from '@/domain/commands/signing';
+import type { Entity } from '@/domain/records';
+import { contentFingerprint, contentOf } from '@/domain/report';
+import type { TestDevice } from './device';
+
+export class Dice {
+  constructor(private state: number) {}
+
+  /** From 0 to below 1. */
+  roll() {
+    this.state = (Math.imul(this.state ^ (this.state >>> 15), 0x2c1b3c6d) + 0x9e3779b9) >>> 0;
+    return (Math.imul(this.state ^ (this.state >>> 13), 0x297a2d39) >>> 0) / 2 ** 32;
+  }
+  chance = (probability: number) => this.roll() < probability;
+  pick = <T>(list: readonly T[]) => list[Math.floor(this.roll() * list.length)];
+  uuid = () => 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () => this.pick([...'0123456789abcdef']));
+}
+
+/** Something that a user might do next on this device, if its records allow it. */
+export async function randomCommand(device: TestDevice, dice: Dice): Promise<Command | undefined> {
+  const any = <E extends Entity>(entity: E) => dice.pick(device.data.all(entity));
+  const [client, inspection, finding, level] = [
+    any('client'),
+    any('inspection'),
+    any('finding'),
+    any('riskLevel'),
+  ];
+  const [document, template, signature, seal] = [
+    any('document'),
+    any('findingTemplate'),
+    any('signature'),
+    any('seal'),
+  ];
+  const [id, text] = [dice.uuid(), dice.uuid()];
+  const sign: Command = (data, context) =>
+    addSignature(
+      inspection.id,
+      { name: text, role: '', svgPath: 'M0 0L40 20' },
+      contentFingerprint(contentOf(data, inspection.id)),
+    )(data, context);
+
+  const choices: [weight: number, needs: unknown, make: () => Command | Promise<Command>][] = [
+    [1, true, () => save('client', id, { name: text })],
+    [2, client, () => save('client', client.id, { name: text })],
+    [1, client, () => deleteClient(client.id)],
+    [2, client, () => saveInspection(client.id, id, { title: text, date: '2027-01-06' })],
+    [1, inspection, () => saveInspection(inspection.clientId, inspection.id, { title: text })],
+    [1, inspection, () => deleteInspection(inspection.id)],
+    [
+      5,
+      inspection,
+      () => findings.saveFinding(inspection.id, id, { description: text, riskLevelId: level?.id }),
+    ],
+    [4, finding, () => findings.saveFinding(finding.inspectionId, finding.id, { description: text })],
+    [
+      2,
+      finding && level,
+      () => findings.saveFinding(finding.inspectionId, finding.id, { riskLevelId: level.id }),
+    ],
+    [2, finding, () => findings.followUp([finding.id], { status: dice.pick(['open', 'done']) }, text)],
+    [
+      3,
+      finding,
+      async () => findings.addPhotos(finding.inspectionId, finding.id, [await device.takePhoto(text)]),
+    ],
+    [1, finding?.photoIds[0], () => findings.removePhoto(finding.id, dice.pick(finding.photoIds))],
+    [2, finding, () => findings.moveFinding(finding.id, dice.pick([-1, 1]))],
+    [2, finding, () => findings.deleteFinding(finding.id)],
+    [3, inspection, () => sign],
+    [5, signature, () => lockReport(signature.inspectionId)],
+    [1, signature, () => clearSignatures([signature.inspectionId])],
+    [1, seal, () => reopenReport(seal.inspectionId)],
+    [
+      1,
+      true,
+      () => saveRiskLevel(dice.chance(0.5) && level ? level.id : id, { label: text, color: '#123456' }),
+    ],
+    [1, level, () => moveRiskLevel(level.id, 1)],
+    [2, level, () => deleteRiskLevel(level.id, any('riskLevel').id)],
+    [
+      1,
+      client,
+      async () =>
+        saveWithFile(
+          'document',
+          document?.id ?? id,
+          { clientId: document?.clientId ?? client.id, title: text },
+          { remoteKey: await device.storeFile(text) },
+        ),
+    ],
+    [
+      1,
+      document,
+      () =>
+        dice.chance(0.5) ? remove('document', document.id) : save('document', document.id, { title: text }),
+    ],
+    [1, level, () => save('findingTemplate', template?.id ?? id, { text, riskLevelId: level.id })],
+    [1, template, () => countTemplateUse(template.id)],
+  ];
+  return dice.pick(choices.flatMap(([weight, needs, make]) => (needs ? Array(weight).fill(make) : [])))();
+}
