@@ -2,7 +2,10 @@ import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './scripts/chromium';
 
 export default defineConfig({
-  testDir: 'tests/browser',
+  projects: [
+    { name: 'app', testDir: 'tests/browser' },
+    { name: 'package', testDir: 'tests/package' },
+  ],
   timeout: 120_000,
   expect: { timeout: 15_000 },
   fullyParallel: true,

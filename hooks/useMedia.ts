@@ -26,12 +26,11 @@ export function useFileUri(key: string | null | undefined): string | undefined {
   return uri;
 }
 
-/** Local to this device: another device's photo counts as uploaded. */
-export function useUploadState(photo: Photo): 'pending' | 'uploaded' | 'failed' {
+/** The worst state among the photos. It is local to this device: another device's photo counts as uploaded. */
+export function useUploadState(...photos: Photo[]): 'pending' | 'uploaded' | 'failed' {
   return useReplica(({ tables }) => {
-    const uploads = mediaOf({ entity: 'photo', record: photo }).flatMap(
-      (key) => tables.upload.get(key) ?? [],
-    );
+    const keys = photos.flatMap((record) => mediaOf({ entity: 'photo', record }));
+    const uploads = keys.flatMap((key) => tables.upload.get(key) ?? []);
     return uploads.some(hasFailed) ? 'failed' : uploads.length > 0 ? 'pending' : 'uploaded';
   });
 }
