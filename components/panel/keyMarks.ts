@@ -9,7 +9,11 @@ export interface KeyActions {
 export type Region = 'clients' | 'worklist' | 'detail';
 
 /** Props that mark a list, within which the arrows move. */
-export const keyRegion = (region: Region): object => ({ dataSet: { region } });
+export const keyRegion: Record<Region, object> = {
+  clients: { dataSet: { region: 'clients' } },
+  worklist: { dataSet: { region: 'worklist' } },
+  detail: { dataSet: { region: 'detail' } },
+};
 
 /** Props that mark the control that stands for a list's row. */
 export const keyRow = (id: string, index: number): object => ({ dataSet: { row: id, index } });

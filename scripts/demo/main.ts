@@ -6,8 +6,8 @@ import { DEMO_SIGN_IN, seedDemo } from './seed';
 // Takes only the address from the environment, so the demo never touches real data or sends mail.
 
 async function main(): Promise<void> {
-  const { PORT, HOST } = process.env;
-  const server = await serve(readSettings({ PORT, HOST, DATA_DIR: 'data-demo' }), resolve('dist/web'));
+  const env = { PORT: process.env.PORT, HOST: process.env.HOST, DATA_DIR: 'data-demo' };
+  const server = await serve(readSettings(env), resolve('dist/web'));
   const fresh = await seedDemo(server.url).catch(async (error: unknown) => {
     await server.stop();
     throw error;

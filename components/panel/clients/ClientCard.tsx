@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { CountButtons } from '../CountButtons';
 import { keyRow, keyScope } from '../keyMarks';
 import { RiskMark } from '../RiskMark';
-import { columnLabels, rowName, type RowProps } from './columns';
+import { columnLabels, DATE_COLUMNS, rowName, type RowProps } from './columns';
 
 /** What a table row shows, for screens below 1024 px. */
 export const ClientCard = memo(function ClientCard(props: RowProps): ReactElement {
@@ -32,7 +32,7 @@ export const ClientCard = memo(function ClientCard(props: RowProps): ReactElemen
           <Icon icon={ChevronRight} mirror />
         </View>
         <View className="flex-row flex-wrap gap-x-4">
-          {(['nextDue', 'lastInspection'] as const).map(
+          {DATE_COLUMNS.map(
             (column) =>
               summary[column] && (
                 <Text key={column} variant="caption" className="max-w-full">

@@ -47,18 +47,15 @@ export function ClientList({ summaries, state, change, openClient, lead }: ListP
 
   const { onMeasure, ...scrolling } = useTableScroll(rows, state);
 
+  const semantics = {
+    role: 'table',
+    'aria-label': t('panel.views.clients'),
+    'aria-rowcount': rows.length + 1,
+  } as const;
   const noMatch = <NoMatch onClear={() => change({ q: '', attention: false })} />;
   if (table && rows.length === 0) return noMatch;
   return (
-    <View
-      {...(table && {
-        role: 'table',
-        'aria-label': t('panel.views.clients'),
-        'aria-rowcount': rows.length + 1,
-      })}
-      {...keyRegion('clients')}
-      className="flex-1"
-    >
+    <View {...(table && semantics)} {...keyRegion.clients} className="flex-1">
       {table && <ColumnHeads sort={state.sort} change={change} />}
       <FlatList
         {...LIST_WINDOW}

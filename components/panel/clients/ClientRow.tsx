@@ -6,7 +6,7 @@ import { COUNTS } from '@/domain/status';
 import { useFormat } from '@/hooks/useFormat';
 import { keyRow } from '../keyMarks';
 import { RiskMark } from '../RiskMark';
-import { columnWidths, rowName, type RowProps } from './columns';
+import { columnWidths, DATE_COLUMNS, rowName, type RowProps } from './columns';
 
 const FIGURES = {
   overdue: 'border-overdue-border bg-overdue-fill text-overdue-text',
@@ -74,7 +74,7 @@ export const ClientRow = memo(function ClientRow(props: RowProps): ReactElement 
       <View role="cell" className={`justify-center ps-2 ${columnWidths.risk}`}>
         {risk ? <RiskMark level={risk} /> : <Text variant="soft">{NO_VALUE}</Text>}
       </View>
-      {(['nextDue', 'lastInspection'] as const).map((column) => (
+      {DATE_COLUMNS.map((column) => (
         <View key={column} role="cell" className={`justify-center px-1 ${columnWidths[column]}`}>
           <Text variant="soft" className="text-center">
             {summary[column] ? shortDay(summary[column]) : NO_VALUE}

@@ -16,6 +16,8 @@ export const columnWidths: Record<Column, string> = {
   lastInspection: 'w-[88px] 2xl:w-[13%]',
 };
 
+export const DATE_COLUMNS = ['nextDue', 'lastInspection'] as const;
+
 export const columnLabels = {
   name: 'fields.client',
   overdue: 'status.overdue',

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useEffectEvent, useRef, type RefObject } from 'react';
+import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import type { FlatList, FlatListProps } from 'react-native';
 import type { PanelState } from '@/domain/panel/address';
 import type { ClientSummary } from '@/domain/panel/summary';
@@ -43,8 +43,11 @@ export function useTableScroll(rows: readonly ClientSummary[], state: PanelState
     ref.current?.scrollToOffset({ offset: topOf(index) - height / 3, animated: false });
   }
 
-  const onSelection = useEffectEvent(revealSelection);
-  useEffect(() => onSelection(), [state.client]);
+  const revealed = useRef(state.client);
+  useEffect(() => {
+    if (revealed.current !== state.client) revealSelection();
+    revealed.current = state.client;
+  });
   useEffect(() => {
     if (view.current.top > 0) ref.current?.scrollToOffset({ offset: 0, animated: false });
   }, [state.sort, state.q, state.attention]);

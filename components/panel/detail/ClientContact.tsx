@@ -37,7 +37,7 @@ export function EditClient({ id }: { id: string }): ReactElement {
 export function NewInspection({ id, large }: { id: string; large?: boolean }): ReactElement {
   const { t } = useTranslation();
   const press = () => router.push(`/inspections/new?client=${id}`);
-  return <Button label={t('create.inspection')} large={large} className="grow" onPress={press} />;
+  return <Button label={t('inspection.new')} large={large} className="grow" onPress={press} />;
 }
 
 interface Props {

@@ -65,7 +65,7 @@ export function Worklist({ summaries, state, change, openClient, lead }: ListPro
   );
 
   return (
-    <View role="region" aria-label={t('panel.views.worklist')} {...keyRegion('worklist')} className="flex-1">
+    <View role="region" aria-label={t('panel.views.worklist')} {...keyRegion.worklist} className="flex-1">
       {!lead && head}
       <FlatList
         {...LIST_WINDOW}
