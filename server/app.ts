@@ -51,7 +51,7 @@ const api: Routes = async (app, deps) => {
   for (const routes of resources) await app.register(routes, deps);
 };
 
-/** The API and the web app. Plugins load on `listen`, `ready` or `inject`, so callers can still add hooks. */
+/** The API and the web app. Plugins load on `listen`, so callers can still add hooks. */
 export function buildApp(deps: Deps): FastifyInstance {
   const { settings } = deps;
   const app = Fastify({

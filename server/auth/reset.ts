@@ -1,5 +1,6 @@
 import { isRightToLeft } from '@/config/languages';
 import { instantAt } from '@/domain/dates';
+import { markup } from '@/reports/html/markup';
 import type { Deps } from '../deps';
 import { Refusal } from '../errors';
 import { translator } from '../translator';
@@ -7,8 +8,6 @@ import { hashPassword } from './passwords';
 import { hashToken, newToken } from './sessions';
 
 const LINK_LIFETIME = 60 * 60_000;
-
-const escapeHtml = (text: string): string => text.replace(/[&<>"]/g, (sign) => `&#${sign.charCodeAt(0)};`);
 
 /** Does nothing for an address without an account. */
 export async function sendResetLink(
@@ -41,11 +40,11 @@ export async function sendResetLink(
     headers: { 'Content-Language': language, 'Auto-Submitted': 'auto-generated' },
     text: `${body}\n\n${link}\n\n${ignore}\n`,
     // Mail programs drop the attributes of <html> and <body>.
-    html: `<div lang="${language}" dir="${direction}" style="font-family:sans-serif;line-height:1.5">
-<p>${escapeHtml(body)}</p>
-<p><a href="${link.replace('&', '&amp;')}"><b>${escapeHtml(subject)}</b></a></p>
-<p>${escapeHtml(ignore)}</p>
-</div>`,
+    html: markup`<div lang="${language}" dir="${direction}" style="font-family:sans-serif;line-height:1.5">
+<p>${body}</p>
+<p><a href="${link}"><b>${subject}</b></a></p>
+<p>${ignore}</p>
+</div>`.source,
   });
 }
 

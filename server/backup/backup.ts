@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { copyFile, mkdir, readdir, rename } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { sql } from 'kysely';
+import { Kysely, sql } from 'kysely';
 import { openDatabase, sqliteFileIn } from '../database/open';
+import { sqliteDialect } from '../database/sqlite';
 import { SetupError } from '../errors';
 import { mediaFolderIn, syncToDisk } from '../media/files';
 import type { Settings } from '../settings';
@@ -55,7 +56,8 @@ export async function backUp(settings: Settings, folder: string): Promise<void> 
   if (databaseUrl) return copyMedia(dataDir, folder);
 
   const unfinished = `${sqliteFileIn(folder)}.part`;
-  const db = await openDatabase(settings);
+  // Not migrated: the server that is running may be an older release.
+  const db = new Kysely({ dialect: sqliteDialect(sqliteFileIn(dataDir)) });
   await sql`vacuum into ${unfinished}`.execute(db).finally(() => db.destroy());
   await copyMedia(dataDir, folder);
   await complete(unfinished, sqliteFileIn(folder));

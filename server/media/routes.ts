@@ -48,6 +48,8 @@ export const mediaRoutes: Routes = async (app, { db, clock, settings: { dataDir 
           .execute();
       });
     }).catch((error: unknown) => {
+      // The rest is discarded, or a sender that is still writing would never read the answer.
+      raw.resume();
       throw raw.readableAborted ? new Refusal(400, 'invalid', 'The upload was cut off.') : error;
     });
     return { key };

@@ -1,4 +1,5 @@
 import { readdir, readFile } from 'node:fs/promises';
+import { request } from 'node:http';
 import { join } from 'node:path';
 import { clientOf, MINUTE, PASSWORD, signUpForm, startTestServer, until, type TestServer } from './support';
 
@@ -156,6 +157,16 @@ describe('resetting a password', () => {
     expect(link.origin + link.pathname).toBe('https://reports.example.com/reset-password');
     expect(link.searchParams.get('lang')).toBe('ar');
     expect(mail.html).toContain('lang="ar" dir="rtl"');
+  });
+
+  test('a forged Host header does not reach the link', async () => {
+    const { user } = await server.signUp();
+    const headers = { host: 'forged.example', 'x-forwarded-host': 'forged.example' };
+    request(`${server.url}/auth/reset`, { method: 'POST', headers }, (response) => response.resume())
+      .setHeader('content-type', 'application/json')
+      .end(JSON.stringify({ email: user.email }));
+    await until(() => server.mails.at(-1)?.to === user.email);
+    expect(JSON.stringify(server.mails.at(-1))).not.toContain('forged');
   });
 
   test('an unknown address gets the same answer and no mail', async () => {

@@ -4,6 +4,7 @@ import {
   deletionOf,
   pullChanges,
   pushAll,
+  reportWith,
   upsert,
   type Client,
   type Op,
@@ -62,7 +63,7 @@ function attempt(caller: Client, route: string) {
   const overwrite = upsert('client', { id: client.entityId, teamId, name: 'Overwritten' });
   const bodies = {
     PUT: Buffer.from('overwritten'),
-    POST: { teamId, ops: [overwrite] },
+    POST: { teamId, ops: [overwrite], ...reportWith('site-photo') },
     PATCH: { teamId, role: 'owner' },
   };
   return caller.call(method, path, bodies[method]);
@@ -122,12 +123,14 @@ test('another team cannot tell what exists from what does not', async () => {
     const inspection = upsert('inspection', { clientId, date: '2027-01-06' });
     const all = [
       await other.get(`/media/${key}`),
+      await other.post('/export/docx', reportWith(key)),
+      await other.get(`/reminders?clientId=${clientId}`),
       await other.put(`/media/${key}`, Buffer.from('theirs')),
       await other.delete(`/team/members/${userId}`),
       await other.post('/sync/push', { ops: [inspection] }),
       await other.post('/sync/push', { ops: [{ ...deletionOf(client), entityId: clientId }] }),
     ];
-    return all.map(({ status, body }) => [status, body.code, body.rejected, body.changes?.length]);
+    return all.map(({ status, body }) => [status, body.code, body.jobs, body.rejected, body.changes?.length]);
   };
   expect(await answers('site-photo', member.user.id, client.entityId)).toEqual(
     await answers('no-such-photo', randomUUID(), randomUUID()),
