@@ -4,7 +4,7 @@ export type Family = keyof typeof coverage;
 
 const ALPHABETS: Family[] = [
   'Inter',
-  'Noto Sans Arabic',
+  'IBM Plex Sans Arabic',
   'Noto Sans Hebrew',
   'Noto Sans Devanagari',
   'Noto Sans Thai',

@@ -6,20 +6,21 @@ const UNPRINTABLE = /[^\P{Cc}\n]|[\p{Cs}\u202A-\u202E\u2066-\u2069\uFDD0-\uFDEF\
 export const printable = (text: string): string =>
   text.replace(LINE_BREAKS, '\n').replace(/\t/g, ' ').replace(UNPRINTABLE, '').normalize('NFC').trim();
 
-/** On one line, and cut to `length` characters with an ellipsis. */
+/** On one line, and cut to `length` characters with an ellipsis, between words where it can be. */
 export function excerpt(text: string, length: number): string {
   const characters = [...printable(text).replace(/\s+/g, ' ')];
   if (characters.length <= length) return characters.join('');
-  return `${characters
-    .slice(0, length - 1)
-    .join('')
-    .trimEnd()}…`;
+  const cut = characters.slice(0, length - 1).join('');
+  return `${cut.replace(/ \S{0,15}$/, '')}…`;
 }
+
+export const hasRightToLeft = (text: string): boolean =>
+  /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/.test(text);
 
 /** Whether the first letter is Hebrew or Arabic; undefined for a text without letters. */
 export function startsRightToLeft(text: string): boolean | undefined {
   const letter = /\p{L}/u.exec(text)?.[0];
-  return letter === undefined ? undefined : /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFF]/.test(letter);
+  return letter === undefined ? undefined : hasRightToLeft(letter);
 }
 
 /** In groups of eight, to be read aloud or compared by eye. */

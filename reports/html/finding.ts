@@ -65,9 +65,9 @@ export function findingSection(
     ${paragraphs(description)}
     ${action.trim() && markup`<div class="action"><p class="label">${t('fields.action')}</p>${paragraphs(action)}</div>`}
     <div class="facts">
-      ${fact(t('fields.location'), finding.location)}
       ${fact(t('fields.responsible'), finding.responsible)}
       ${deadline && fact(t('fields.deadline'), locale.day(deadline))}
+      ${fact(t('fields.location'), finding.location)}
     </div>`;
 
   const [only] = photos.length === 1 && description.length + action.length <= BESIDE_LENGTH ? photos : [];

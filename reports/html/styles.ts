@@ -36,7 +36,7 @@ h1, h2, h3, p { margin: 0; }
 .above { padding: ${BAND_INSET}px ${MARGIN.right}px 0 ${MARGIN.left}px; }
 .below { padding: 0 ${MARGIN.right}px ${BAND_INSET}px ${MARGIN.left}px; }
 .band { display: flex; gap: 20px; height: ${BAND}px; color: ${ink.soft}; font-size: 9px; line-height: 1.3; overflow: hidden; }
-.header { align-items: center; border-bottom: 1px solid ${hairline}; }
+.header { padding-top: 6px; }
 .footer { padding-top: 6px; border-top: 1px solid ${hairline}; }
 .draft { color: ${tones.upcoming.text}; font-weight: 600; }
 
@@ -72,7 +72,8 @@ td { border-bottom: 1px solid ${hairline}; }
 .beside { display: flex; align-items: flex-start; gap: 22px; }
 .action { margin-top: 10px; padding: 7px 10px 8px; border-${start}: 2px solid ${brand.DEFAULT}; background: ${brand.tint}; }
 .finding .facts { flex-wrap: wrap; gap: 8px 20px; margin-top: 10px; }
-.finding .facts .fill { flex-basis: 130px; }
+.finding .facts .fill { flex: 0 0 150px; }
+.finding .facts .fill:last-child { flex-grow: 1; }
 .photos { display: flex; gap: ${GUTTER}px; padding-top: ${GUTTER}px; }
 img, svg { display: block; flex: none; }
 .absent {

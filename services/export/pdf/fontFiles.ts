@@ -6,9 +6,9 @@ export const fontFiles: Record<Family, { 400: number; 600?: number }> = {
     400: require('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
     600: require('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
   },
-  'Noto Sans Arabic': {
-    400: require('@fontsource/noto-sans-arabic/files/noto-sans-arabic-arabic-400-normal.woff2'),
-    600: require('@fontsource/noto-sans-arabic/files/noto-sans-arabic-arabic-600-normal.woff2'),
+  'IBM Plex Sans Arabic': {
+    400: require('@fontsource/ibm-plex-sans-arabic/files/ibm-plex-sans-arabic-arabic-400-normal.woff2'),
+    600: require('@fontsource/ibm-plex-sans-arabic/files/ibm-plex-sans-arabic-arabic-600-normal.woff2'),
   },
   'Noto Sans Hebrew': {
     400: require('@fontsource/noto-sans-hebrew/files/noto-sans-hebrew-hebrew-400-normal.woff2'),

@@ -1,7 +1,8 @@
 import type { PdfRenderer } from 'takumi-pdf/no-init';
 import { MARGIN, type Sheet } from '@/reports/html/document';
-import { markup } from '@/reports/html/markup';
+import { markup, type Markup } from '@/reports/html/markup';
 import type { Setting } from '@/reports/html/setting';
+import { hasRightToLeft, printable } from '@/reports/text';
 
 /** A setting as plain data, which can be sent to a worker. */
 export interface Manuscript {
@@ -22,16 +23,19 @@ export function manuscriptOf(setting: Setting): Manuscript {
     markup`<span class="pageNumber"></span>`,
     markup`<span class="totalPages"></span>`,
   );
+  // Direction marks end up in copied text, so they are kept only where two directions meet.
+  const marked = hasRightToLeft(setting.body.source);
+  const html = ({ source }: Markup) => (marked ? source : source.replace(/[\u2066-\u2069]/g, ''));
   return {
-    body: setting.body.source,
-    header: markup`<div class="above">${setting.header}</div>`.source,
-    footer: markup`<div class="below">${footer}</div>`.source,
+    body: html(setting.body),
+    header: html(markup`<div class="above">${setting.header}</div>`),
+    footer: html(markup`<div class="below">${footer}</div>`),
     css,
     families,
     sheet: document.sheet,
     language: document.locale.language,
     title,
-    author: document.author,
+    author: printable(document.author),
   };
 }
 

@@ -1,0 +1,1 @@
+export { ComplianceExport as default } from '@/components/export/ComplianceExport';

@@ -1,0 +1,1 @@
+export { InspectionExport as default } from '@/components/export/InspectionExport';

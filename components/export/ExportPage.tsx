@@ -1,0 +1,129 @@
+import type { Href } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
+import FileText from 'lucide-react-native/icons/file-text';
+import Share from 'lucide-react-native/icons/share-2';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { attempt } from '@/components/ui/errors';
+import { IconTile } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Page';
+import { Spinner } from '@/components/ui/Spinner';
+import { Text } from '@/components/ui/Text';
+import { toast } from '@/components/ui/toast';
+import { useFormat } from '@/hooks/useFormat';
+import type { PrintDocument } from '@/reports/html/document';
+import { deliver, DELIVERY } from '@/services/export/deliver';
+import type { Pdf } from '@/services/export/pdf';
+import { GapNotices } from './GapNotices';
+import { Preview } from './Preview';
+import { usePdf, type PdfJob } from './usePdf';
+
+const WIDE = 'grow md:grow-0';
+
+function Actions({ state, cancel, restart }: PdfJob): ReactElement {
+  const { t } = useTranslation();
+  const handOver = (pdf: Pdf) =>
+    attempt(async () => {
+      if ((await deliver(pdf)) === 'saved') toast(t('common.saved'));
+    });
+  switch (state.phase) {
+    case 'working':
+      return (
+        <Button
+          key="cancel"
+          large
+          variant="secondary"
+          className={WIDE}
+          label={t('common.cancel')}
+          onPress={cancel}
+        />
+      );
+    case 'gaps':
+      return (
+        <>
+          <Button large variant="secondary" className={WIDE} label={t('common.retry')} onPress={restart} />
+          <Button large className={WIDE} label={t('export.anyway')} onPress={state.accept} />
+        </>
+      );
+    case 'ready':
+      return (
+        <Button
+          key="deliver"
+          large
+          className={`${WIDE} md:min-w-56`}
+          icon={DELIVERY === 'share' ? Share : Download}
+          label={t(`common.${DELIVERY}`)}
+          onPress={() => handOver(state.pdf)}
+        />
+      );
+    default:
+      return (
+        <Button key="restart" large className={WIDE} label={t('inspection.exportPdf')} onPress={restart} />
+      );
+  }
+}
+
+function FileCard({ pdf }: { pdf: Pdf }): ReactElement {
+  const { t } = useTranslation();
+  const megabytes = Math.max(0.1, Math.round(pdf.bytes.length / 100_000) / 10);
+  return (
+    <Card role="status" className="flex-row items-center gap-3 p-4">
+      <IconTile icon={FileText} />
+      <View className="flex-1">
+        <Text variant="strong">{pdf.name}</Text>
+        <Text variant="soft">{t('export.size', { megabytes: useFormat().number(megabytes) })}</Text>
+      </View>
+    </Card>
+  );
+}
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  back: Href;
+  /** Undefined while it is being loaded. */
+  document: PrintDocument | undefined;
+  /** Stands in place of everything about the PDF, when there can be none. */
+  obstacle?: ReactNode;
+  /** Above the rest. */
+  steps?: ReactNode;
+  /** Beside the preview, or before it where there is no room. */
+  children?: ReactNode;
+}
+
+/** Makes a document's PDF on arrival, shows its pages and hands it over. */
+export function ExportPage({ document, obstacle, steps, children, ...header }: Props): ReactElement {
+  const { t } = useTranslation();
+  const job = usePdf(document);
+  const { state } = job;
+  return (
+    <Page {...header} icon={FileText} footer={!obstacle && <Actions {...job} />}>
+      {steps}
+      {obstacle || (
+        <View className="gap-4 lg:flex-row-reverse lg:items-start">
+          <View className="gap-4 lg:w-80">
+            {state.phase === 'ready' && <FileCard pdf={state.pdf} />}
+            {children}
+          </View>
+          <View className="gap-4 lg:flex-1">
+            {state.phase === 'working' && (
+              <Card className="min-h-64">
+                <Spinner
+                  label={state.pictures ? t('export.pictures', state.pictures) : t('export.working')}
+                />
+              </Card>
+            )}
+            {state.phase === 'gaps' && <GapNotices gaps={state.gaps} />}
+            {state.phase === 'failed' && <Notice tone="overdue" message={t('export.failed')} />}
+            {state.phase === 'cancelled' && <Notice tone="neutral" message={t('export.cancelled')} />}
+            {state.phase === 'ready' && <Preview pdf={state.pdf} />}
+          </View>
+        </View>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,76 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { InspectionSteps } from '@/components/inspections/InspectionSteps';
+import { NotFound } from '@/components/navigation/NotFound';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import type { Inspection, Seal } from '@/domain/records';
+import type { Report } from '@/domain/report';
+import { draftReport, sealsOf } from '@/domain/seals';
+import { useDataset } from '@/hooks/useDataset';
+import { inspectionDocument } from '@/reports/html/inspection';
+import { loadReport } from '@/services/export/loadReport';
+import { ExportPage } from './ExportPage';
+import { useReportLocale } from './usePdf';
+
+interface Sealed {
+  report?: Report;
+  /** Present when the seal's file could not be had. */
+  retry?: () => void;
+}
+
+function useSealed(inspectionId: string, sealId: string | undefined): Sealed {
+  const [loaded, setLoaded] = useState<{ sealId: string; report: Report | undefined }>();
+  const current = loaded && loaded.sealId === sealId ? loaded : undefined;
+  useEffect(() => {
+    if (!sealId || current) return;
+    let wanted = true;
+    void loadReport(inspectionId, sealId)
+      .catch(() => undefined)
+      .then((report) => wanted && setLoaded({ sealId, report }));
+    return () => {
+      wanted = false;
+    };
+  }, [inspectionId, sealId, current]);
+  return current && !current.report ? { retry: () => setLoaded(undefined) } : { report: current?.report };
+}
+
+function ReportExport({ inspection, seal }: { inspection: Inspection; seal?: Seal }): ReactElement {
+  const { t } = useTranslation();
+  const { id } = inspection;
+  const data = useDataset();
+  const locale = useReportLocale();
+  const { report: sealed, retry } = useSealed(id, seal?.id);
+  const draft = useMemo(() => (seal ? undefined : draftReport(data, id)), [data, id, seal]);
+  const report = draft ?? sealed;
+  const document = useMemo(() => report && inspectionDocument(report, locale), [report, locale]);
+  return (
+    <ExportPage
+      title={t('inspection.export')}
+      subtitle={inspection.title}
+      back={`/inspections/${id}`}
+      document={document}
+      steps={<InspectionSteps inspectionId={id} current={2} />}
+      obstacle={
+        retry && (
+          <Notice tone="upcoming" message={t('export.sealMissing')}>
+            <Button variant="secondary" label={t('common.retry')} onPress={retry} />
+          </Notice>
+        )
+      }
+    >
+      {draft && <Notice tone="upcoming" message={t('export.draftHint')} />}
+    </ExportPage>
+  );
+}
+
+/** The report as signed, or as a draft. `?seal=` names a seal other than the current one. */
+export function InspectionExport(): ReactElement {
+  const { id, seal: sealId } = useLocalSearchParams<{ id: string; seal?: string }>();
+  const data = useDataset();
+  const inspection = data.get('inspection', id);
+  const seal = sealsOf(data, id).find((one) => !sealId || one.id === sealId);
+  if (!inspection || (sealId && !seal)) return <NotFound />;
+  return <ReportExport inspection={inspection} seal={seal} />;
+}

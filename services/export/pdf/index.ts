@@ -1,0 +1,52 @@
+import type { PrintDocument } from '@/reports/html/document';
+import { settingOf } from '@/reports/html/setting';
+import { fetchFile } from '../../media/files';
+import type { OutgoingFile } from '../types';
+import { openPress } from './press';
+import type { Printed } from './types';
+
+export type Pdf = OutgoingFile & Printed;
+
+/** What a PDF would lack. */
+export interface Gaps {
+  /** By name. */
+  pictures: string[];
+  characters: string[];
+}
+
+export interface Oversight {
+  signal: AbortSignal;
+  onPictures(done: number, total: number): void;
+  /** The PDF is made only once this resolves. */
+  accept(gaps: Gaps): Promise<void>;
+}
+
+const AT_ONCE = 25;
+
+async function collect(keys: readonly string[], { signal, onPictures }: Oversight) {
+  const pictures = new Map<string, Uint8Array>();
+  for (let done = 0; done < keys.length && !signal.aborted; done += AT_ONCE) {
+    onPictures(done, keys.length);
+    await Promise.all(
+      keys.slice(done, done + AT_ONCE).map(async (key) => {
+        const bytes = await fetchFile(key);
+        if (bytes) pictures.set(key, bytes);
+      }),
+    );
+  }
+  onPictures(keys.length, keys.length);
+  return pictures;
+}
+
+/** Needs no connection, except for pictures that have not reached this device. */
+export async function makePdf(document: PrintDocument, oversight: Oversight): Promise<Pdf> {
+  const complete = settingOf(document, new Set());
+  const press = openPress(complete.families, oversight.signal);
+  const pictures = await collect([...new Set(document.pictures.map(({ key }) => key))], oversight);
+  const absent = document.pictures.filter(({ key }) => !pictures.has(key));
+  if (absent.length > 0 || complete.uncovered.length > 0) {
+    await oversight.accept({ pictures: absent.map(({ name }) => name), characters: complete.uncovered });
+  }
+  const setting = absent.length > 0 ? settingOf(document, new Set(absent.map(({ key }) => key))) : complete;
+  return { ...(await press(setting, pictures)), name: document.fileName, mimeType: 'application/pdf' };
+}

@@ -1,0 +1,32 @@
+import startEngine, { PdfRenderer } from 'takumi-pdf/no-init';
+import type { Pictures } from './types';
+import { typeset, type Manuscript } from './typeset';
+
+/** Without a job, the worker only loads the engine and the fonts. */
+export interface Order {
+  engine: string;
+  fonts: { name: string; weight: number; url: string }[];
+  job?: { manuscript: Manuscript; pictures: Pictures };
+}
+
+export type Outcome = { bytes: Uint8Array } | { failure: string };
+
+let engine: Promise<PdfRenderer> | undefined;
+const registered = new Map<string, Promise<unknown>>();
+
+async function register({ url, ...face }: Order['fonts'][number]): Promise<unknown> {
+  const data = await (await fetch(url)).arrayBuffer();
+  return (await engine!).registerFont({ ...face, data });
+}
+
+async function work({ engine: url, fonts, job }: Order): Promise<void> {
+  engine ??= startEngine({ module_or_path: url }).then(() => new PdfRenderer());
+  for (const font of fonts) if (!registered.has(font.url)) registered.set(font.url, register(font));
+  await Promise.all(registered.values());
+  if (!job) return;
+  const bytes = await typeset(await engine, job.manuscript, job.pictures);
+  self.postMessage({ bytes } satisfies Outcome, { transfer: [bytes.buffer as ArrayBuffer] });
+}
+
+self.onmessage = ({ data }: MessageEvent<Order>) =>
+  work(data).catch((error) => self.postMessage({ failure: String(error) } satisfies Outcome));
