@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { decodePDFRawStream, PDFDocument } from '@cantoo/pdf-lib';
 
 // pdf.js is an ES module, which only Node's own loader can require.
 const load = process.getBuiltinModule('module').createRequire(join(process.cwd(), 'package.json'));
@@ -67,9 +68,37 @@ function strokesOf(operators): string[] {
   });
 }
 
-async function readPage(page) {
+/** The texts that a page declares for clusters of glyphs, in order. pdf.js does not read them. */
+function actualTexts(page): string[] {
+  const contents = page.node.Contents();
+  const streams = contents.asArray?.() ?? [contents];
+  const content = Buffer.concat(
+    streams.map((ref) => decodePDFRawStream(page.doc.context.lookup(ref)).decode()),
+  );
+  return [...content.toString('latin1').matchAll(/\/ActualText\s*(?:<FEFF(\w*)>|\((.*?)\)\s*>>)/g)].map(
+    ([, hex, plain]) => plain ?? Buffer.from(hex, 'hex').swap16().toString('utf16le'),
+  );
+}
+
+/** The page's pieces of text, with each declared text in place of its glyphs. */
+async function piecesOf(page, declared: string[]) {
+  const pieces = [];
+  let cluster: { text: string } | undefined;
+  for (const item of (await page.getTextContent({ includeMarkedContent: true })).items) {
+    if (item.type === 'beginMarkedContentProps' && item.tag === 'Span' && !item.id)
+      cluster = { text: declared.shift()! };
+    else if (item.type === 'endMarkedContent') cluster = undefined;
+    else if (!item.type) {
+      pieces.push(cluster && item.str.trim() ? { ...item, str: cluster.text } : item);
+      if (cluster && item.str.trim()) cluster.text = '';
+    }
+  }
+  return pieces;
+}
+
+async function readPage(page, declared: string[]) {
   const { width, height } = page.getViewport({ scale: 1 });
-  const { items } = await page.getTextContent();
+  const items = await piecesOf(page, declared);
   const operators = await page.getOperatorList();
   return {
     width: width as number,
@@ -96,8 +125,9 @@ const titlesOf = (outline): string[] =>
 export async function readPdf(bytes: Uint8Array) {
   const file = await pdfjs().getDocument({ data: new Uint8Array(bytes), verbosity: 0 }).promise;
   const pages: Awaited<ReturnType<typeof readPage>>[] = [];
-  for (let number = 1; number <= file.numPages; number++)
-    pages.push(await readPage(await file.getPage(number)));
+  for (const [at, page] of (await PDFDocument.load(new Uint8Array(bytes))).getPages().entries()) {
+    pages.push(await readPage(await file.getPage(at + 1), actualTexts(page)));
+  }
   const read = {
     pages,
     text: pages.map((page) => page.text).join(' '),

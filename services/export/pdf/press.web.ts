@@ -1,9 +1,9 @@
 import { Asset } from 'expo-asset';
 import type { Family } from '@/reports/fonts';
 import { fontFiles } from './fontFiles';
+import { manuscriptOf } from './manuscript';
 import type { Order, Outcome } from './press.worker';
 import type { OpenPress } from './types';
-import { manuscriptOf } from './typeset';
 
 const addressOf = (asset: number): string => new URL(Asset.fromModule(asset).uri, window.location.href).href;
 
@@ -31,7 +31,7 @@ export const openPress: OpenPress = (families, signal) => {
   return async (setting, pictures) => {
     const order: Order = {
       ...toolsFor(setting.families),
-      job: { manuscript: manuscriptOf(setting), pictures },
+      job: manuscriptOf(setting, pictures),
     };
     worker.postMessage(
       order,

@@ -1,12 +1,12 @@
+// Import values from takumi-pdf only: a module shared with the app is moved out of the worker's bundle.
 import startEngine, { PdfRenderer } from 'takumi-pdf/no-init';
-import type { Pictures } from './types';
-import { typeset, type Manuscript } from './typeset';
+import type { Manuscript } from './manuscript';
 
 /** Without a job, the worker only loads the engine and the fonts. */
 export interface Order {
   engine: string;
   fonts: { name: string; weight: number; url: string }[];
-  job?: { manuscript: Manuscript; pictures: Pictures };
+  job?: Manuscript;
 }
 
 export type Outcome = { bytes: Uint8Array } | { failure: string };
@@ -24,7 +24,7 @@ async function work({ engine: url, fonts, job }: Order): Promise<void> {
   for (const font of fonts) if (!registered.has(font.url)) registered.set(font.url, register(font));
   await Promise.all(registered.values());
   if (!job) return;
-  const bytes = await typeset(await engine, job.manuscript, job.pictures);
+  const bytes = await (await engine).render(job.html, job.options);
   self.postMessage({ bytes } satisfies Outcome, { transfer: [bytes.buffer as ArrayBuffer] });
 }
 

@@ -5,7 +5,7 @@ import { settingOf } from '@/reports/html/setting';
 import { reportLocale } from '@/reports/locale';
 import { fontPaths } from '@/scripts/glyphs/files';
 import { translator } from '@/server/translator';
-import { manuscriptOf, typeset } from '@/services/export/pdf/typeset';
+import { manuscriptOf } from '@/services/export/pdf/manuscript';
 
 initSync({ module: readFileSync('node_modules/takumi-pdf/pkg/takumi_pdf_wasm_bg.wasm') });
 
@@ -15,14 +15,15 @@ export const localeOf = async (language = 'en', country = 'GB') =>
 /** The PDF as the web app's worker makes it. Pictures that are not given count as missing. */
 export async function print(document: PrintDocument, pictures = new Map<string, Uint8Array>()) {
   const missing = document.pictures.map(({ key }) => key).filter((key) => !pictures.has(key));
-  const manuscript = manuscriptOf(settingOf(document, new Set(missing)));
+  const setting = settingOf(document, new Set(missing));
   const renderer = new PdfRenderer();
   for (const { family, weight, path } of fontPaths()) {
-    if (manuscript.families.includes(family)) {
+    if (setting.families.includes(family)) {
       await renderer.registerFont({ name: family, weight, data: readFileSync(path) });
     }
   }
-  const bytes = await typeset(renderer, manuscript, pictures);
+  const { html, options } = manuscriptOf(setting, pictures);
+  const bytes = await renderer.render(html, options);
   renderer.free();
   return bytes;
 }

@@ -1,1 +1,1 @@
-export { ComplianceExport as default } from '@/components/export/ComplianceExport';
+export { ComplianceExport as default } from '@/components/export';

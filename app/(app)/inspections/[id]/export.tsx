@@ -1,1 +1,1 @@
-export { InspectionExport as default } from '@/components/export/InspectionExport';
+export { InspectionExport as default } from '@/components/export';

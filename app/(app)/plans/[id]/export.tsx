@@ -1,1 +1,1 @@
-export { PlanExport as default } from '@/components/export/PlanExport';
+export { PlanExport as default } from '@/components/export';

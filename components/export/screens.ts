@@ -1,0 +1,3 @@
+export { ComplianceExport } from './ComplianceExport';
+export { InspectionExport } from './InspectionExport';
+export { PlanExport } from './PlanExport';

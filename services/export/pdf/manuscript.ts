@@ -1,0 +1,50 @@
+import type { RenderOptions } from 'takumi-pdf/no-init';
+import { MARGIN } from '@/reports/html/document';
+import { markup, type Markup } from '@/reports/html/markup';
+import type { Setting } from '@/reports/html/setting';
+import { hasRightToLeft, printable } from '@/reports/text';
+import type { Pictures } from './types';
+
+/** The arguments of takumi-pdf's `render`, as plain data that can be sent to a worker. */
+export interface Manuscript {
+  html: string;
+  options: RenderOptions;
+}
+
+/** Thai has no spaces between words, and takumi-pdf no dictionary to find them. */
+const withThaiBreaks = (html: string): string =>
+  html.replace(/[\u0E01-\u0E5B]+/g, (run) =>
+    [...new Intl.Segmenter('th', { granularity: 'word' }).segment(run)]
+      .map((word) => word.segment)
+      .join('\u200B'),
+  );
+
+/** For a tagged PDF with an outline. */
+export function manuscriptOf(setting: Setting, pictures: Pictures): Manuscript {
+  const { document, css, families, title } = setting;
+  const footer = setting.footer(
+    markup`<span class="pageNumber"></span>`,
+    markup`<span class="totalPages"></span>`,
+  );
+  // Direction marks end up in copied text, so they are kept only where two directions meet.
+  const marked = hasRightToLeft(setting.body.source);
+  const html = ({ source }: Markup) =>
+    withThaiBreaks(marked ? source : source.replace(/[\u2066-\u2069]/g, ''));
+  return {
+    html: html(setting.body),
+    options: {
+      css,
+      header: html(markup`<div class="above">${setting.header}</div>`),
+      footer: html(markup`<div class="below">${footer}</div>`),
+      pages: { first: { header: false } },
+      size: document.sheet,
+      margin: MARGIN,
+      fontFamilies: families,
+      images: [...pictures].map(([src, data]) => ({ src, data })),
+      lang: document.locale.language,
+      metadata: { title, authors: [printable(document.author)].filter(Boolean) },
+      outline: true,
+      uncoveredText: 'placeholder',
+    },
+  };
+}

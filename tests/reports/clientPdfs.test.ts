@@ -1,0 +1,82 @@
+import sharp from 'sharp';
+import { Dataset } from '@/domain/dataset';
+import { complianceDocument } from '@/reports/html/compliance';
+import { planDocument } from '@/reports/html/plan';
+import { readPdf } from '../support/pdf';
+import { localeOf, print } from './support/print';
+
+const TODAY = '2027-01-06';
+const entry = (entity, id, fields) => ({
+  entity,
+  record: { id, updatedAt: TODAY, clientId: 'c', ...fields },
+});
+const client = entry('client', 'c', { name: 'Alpha Foods', note: '' });
+
+test('the compliance PDF has the three counts and every item as it stands now', async () => {
+  const finding = (id, deadline) =>
+    entry('finding', id, { description: id, deadline, status: 'open', responsible: 'Kim', riskLevelId: 'r' });
+  const data = Dataset.of([
+    client,
+    entry('riskLevel', 'r', { label: 'High', color: '#DC2626', rank: 1 }),
+    finding('Undated', null),
+    finding('Late', '2027-01-05'),
+    finding('Closed', '2027-01-01'),
+    entry('followUp', 'f', { findingId: 'Closed', status: 'done' }),
+    entry('document', 'd', { title: 'Insurance', expiresOn: '2026-12-31' }),
+    entry('device', 'v', { name: 'Hoist', serial: 'SN-44/B', lastReview: '2026-02-06', cycleMonths: 12 }),
+    entry('qualification', 'q', { title: 'First aid', staffName: 'Ola', expiresOn: '2028-03-01' }),
+    entry('document', 'other', { clientId: 'x', title: 'Of another client' }),
+  ]);
+  const document = complianceDocument(data, 'c', TODAY, await localeOf());
+  const { text } = await readPdf(await print(document));
+
+  expect(document.fileName).toBe('Alpha Foods - Compliance status - 2027-01-06.pdf');
+  expect(text).toContain('As of 6 Jan 2027');
+  expect(text).toMatch(/2 ?Overdue 1 ?Upcoming 2 ?Open/);
+  expect(text).toContain('Late High Kim 5 Jan 2027 Overdue Undated High Kim – Open');
+  expect(text).toContain('Insurance 31 Dec 2026 Expired');
+  expect(text).toContain('Hoist Serial number SN-44/B 6 Feb 2026 6 Feb 2027 Due soon');
+  expect(text).toContain('First aid Ola 1 Mar 2028 Valid');
+  expect(text).not.toMatch(/Closed|another client/);
+});
+
+test.each([
+  ['en', 400, 300, 3],
+  ['ar', 400, 300, 3],
+  ['en', 200, 600, 3],
+  ['en', 900, 300, 40],
+  ['en', 300, 400, 500],
+])(
+  'in %s, a %i × %i plan has its %i markers on their spots and in the legend',
+  async (language, width, height, count) => {
+    const markers = Array.from({ length: count }, (_, at) => ({
+      n: at + 1,
+      x: at / (count - 1),
+      y: ((at * 7) % 11) / 10,
+      note: `Note-${at + 1}.`,
+    }));
+    const plan = entry('plan', 'p', { title: 'Ground floor', photoId: 'i', markers });
+    const data = Dataset.of([
+      client,
+      plan,
+      entry('photo', 'i', { remoteKey: 'full', printKey: 'small', width, height }),
+    ]);
+    const image = await sharp({ create: { width, height, channels: 3, background: 'white' } })
+      .jpeg()
+      .toBuffer();
+    const document = planDocument(data, plan.record, TODAY, await localeOf(language));
+    const pdf = await readPdf(await print(document, new Map([['full', image]])));
+
+    const [box] = pdf.images;
+    expect(box.page).toBe(1);
+    expect(box.width / box.height).toBeCloseTo(width / height, 1);
+    for (const { n, x, y, note } of markers) {
+      const run = pdf.pages[0].runs.find(({ text, y }) => text === String(n) && y > box.y - 1)!;
+      if (count < 500) {
+        expect(Math.abs(run.x + run.width / 2 - (box.x + x * box.width))).toBeLessThan(1.5);
+        expect(Math.abs(run.y - run.height * 0.36 - (box.y + y * box.height))).toBeLessThan(1.5);
+      }
+      expect(pdf.text).toMatch(new RegExp(`${n} ?${note}`));
+    }
+  },
+);

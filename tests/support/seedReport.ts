@@ -1,0 +1,127 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { join } from 'node:path';
+import sharp from 'sharp';
+import { PRINT_COPY_PIXELS } from '@/config/print';
+import { lockReport } from '@/domain/commands/signing';
+import { Dataset } from '@/domain/dataset';
+import { COMPANY_ID, type Entry } from '@/domain/records';
+import { contentFingerprint, contentOf, mediaKeyFor } from '@/domain/report';
+import { parseRecord } from '@/domain/validate';
+import { signature } from '../reports/support/samples';
+import type { Client } from '../server/support/client';
+import { pullAll, pushAll, upsert } from './push';
+
+const REAL = ['iphone_hdr_NO.jpg', 'Landscape_1.jpg', 'HMD_Nokia_8.3_5G.jpg'];
+
+/** A stored photo and its print copy. No two indexes give the same bytes, which a PDF would hold only once. */
+export async function samplePhoto(index: number, longSide = 2048) {
+  const [width, height] = [longSide, longSide * 0.75];
+  const folder = process.env.SAMPLES_DIR;
+  const source = folder
+    ? sharp(join(folder, REAL[index % REAL.length])).rotate()
+    : sharp({
+        create: {
+          width: 240,
+          height: 180,
+          channels: 3,
+          background: 'grey',
+          noise: { type: 'gaussian', sigma: 40 },
+        },
+      });
+  const stamp = `<svg width="400" height="80"><rect width="${20 + (index % 20) * 19}" height="${10 + Math.floor(index / 20) * 2}"/></svg>`;
+  const stored = await source
+    .resize(width, height)
+    .composite([{ input: Buffer.from(stamp), gravity: 'southwest' }])
+    .jpeg({ quality: 80 })
+    .toBuffer();
+  const print = await sharp(stored)
+    .resize(PRINT_COPY_PIXELS)
+    .jpeg({ quality: 70, optimiseCoding: false })
+    .toBuffer();
+  return { stored, print, width, height };
+}
+
+export type SamplePhoto = Awaited<ReturnType<typeof samplePhoto>>;
+
+export const keyOf = (bytes: Buffer) => mediaKeyFor(createHash('sha256').update(bytes).digest('hex'));
+
+export async function upload(account: Client, bytes: Buffer) {
+  const { status } = await account.put(`/media/${keyOf(bytes)}`, bytes, {
+    'content-type': 'application/octet-stream',
+  });
+  if (status >= 300) throw new Error(`Upload answered ${status}`);
+  return keyOf(bytes);
+}
+
+const datasetOf = (changes) =>
+  Dataset.of(
+    changes.map(({ entity, payload }) => ({ entity, record: parseRecord(entity, payload) })) as Entry[],
+  );
+
+/** A client with one inspection, on the server. Photos are dealt to the findings in order; only print copies are uploaded. */
+export async function seedInspection(
+  account: Client,
+  { findings, photos = [], signers = [] }: { findings: object[]; photos?: SamplePhoto[]; signers?: string[] },
+) {
+  const levels = (await pullAll(account, 'riskLevel')).sort((a, b) => b.rank - a.rank);
+  const client = upsert('client', { name: 'Alpha Foods', note: '12 Mill Lane, Leeds' });
+  const clientId = client.entityId;
+  const inspection = upsert('inspection', {
+    clientId,
+    title: 'Fire safety walk',
+    date: '2027-01-06',
+    location: 'Packing hall',
+    inspector: 'Ines Roth',
+  });
+  const inspectionId = inspection.entityId;
+  const changes = [upsert('company', { id: COMPANY_ID, name: 'Northgate Safety' }), client, inspection];
+  const each = Math.ceil(photos.length / findings.length);
+  for (const [order, fields] of findings.entries()) {
+    const id = randomUUID();
+    const own = [];
+    for (const { print, width, height } of photos.slice(order * each, (order + 1) * each)) {
+      const printKey = await upload(account, print);
+      own.push(upsert('photo', { ownerType: 'finding', ownerId: id, printKey, width, height }));
+    }
+    const photoIds = own.map((photo) => photo.entityId);
+    const riskLevelId = levels[order % levels.length].id;
+    changes.push(
+      ...own,
+      upsert('finding', { id, clientId, inspectionId, riskLevelId, photoIds, order, ...fields }),
+    );
+  }
+
+  const current = () => datasetOf([...levels.map((level) => upsert('riskLevel', level)), ...changes]);
+  if (signers.length > 0) {
+    const fingerprint = contentFingerprint(contentOf(current(), inspectionId));
+    changes.push(
+      ...signers.map((name, at) =>
+        upsert('signature', { ...signature(name), inspectionId, slot: at + 1, fingerprint }),
+      ),
+    );
+    const context = { now: new Date().toISOString(), utcOffset: 0, userName: '', newId: randomUUID };
+    const [seal] = lockReport(inspectionId)(current(), context);
+    await upload(account, Buffer.from(seal.file!.text));
+    changes.push(upsert('seal', seal.payload));
+  }
+  await pushAll(account, changes);
+  return { inspectionId, clientId, client: client.payload, levels, data: current() };
+}
+
+/** A plan of the client's, with its image uploaded. */
+export async function seedPlan(account: Client, clientId: string, image: Buffer, markers: object[]) {
+  const { width, height } = await sharp(image).metadata();
+  const id = randomUUID();
+  const photo = upsert('photo', {
+    ownerType: 'plan',
+    ownerId: id,
+    remoteKey: await upload(account, image),
+    width,
+    height,
+  });
+  await pushAll(account, [
+    photo,
+    upsert('plan', { id, clientId, title: 'Ground floor', photoId: photo.entityId, markers }),
+  ]);
+  return id;
+}
