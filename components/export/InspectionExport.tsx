@@ -13,6 +13,7 @@ import { inspectionDocument } from '@/reports/html/inspection';
 import { loadReport } from '@/services/export/loadReport';
 import { ExportPage } from './ExportPage';
 import { useReportLocale } from './usePdf';
+import { WordExport } from './WordExport';
 
 interface Sealed {
   report?: Report;
@@ -61,6 +62,7 @@ function ReportExport({ inspection, seal }: { inspection: Inspection; seal?: Sea
       }
     >
       {draft && <Notice tone="upcoming" message={t('export.draftHint')} />}
+      <WordExport inspectionId={id} sealId={seal?.id} />
     </ExportPage>
   );
 }

@@ -1,3 +1,4 @@
+import { papers } from '@/config/print';
 import type { Tone } from '@/config/theme';
 import type { Dataset } from '@/domain/dataset';
 import type { Day } from '@/domain/dates';
@@ -7,7 +8,7 @@ import { clientStatus, COUNTS, ITEM_KINDS, statusName, type Item, type ItemKind 
 import { fileName } from '../fileName';
 import type { ReportLocale } from '../locale';
 import { excerpt } from '../text';
-import { sheetOf, textArea, type PrintDocument } from './document';
+import { textArea, type PrintDocument } from './document';
 import { inline, markup, paragraphs, type Content, type Markup } from './markup';
 import { fact, figure, framed, logoPicture, riskChip, table, toneChip, type Column } from './parts';
 
@@ -89,7 +90,7 @@ export function complianceDocument(
   const { t } = locale;
   const letterhead = letterheadOf(data, clientId);
   const { items, counts } = clientStatus(data, clientId, today);
-  const sheet = sheetOf(locale.paper);
+  const sheet = papers[locale.paper];
   const title = t('report.compliance');
   const date = locale.day(today);
   const figures = COUNTS.map((name) =>

@@ -1,18 +1,12 @@
-import { papers, type Paper } from '@/config/print';
 import type { ReportLocale } from '../locale';
 import type { Content, Markup } from './markup';
 
 /** In CSS pixels. The running header and footer are set within the top and bottom margins. */
-export const MARGIN = { top: 76, right: 56, bottom: 72, left: 56 } as const;
+export const MARGIN = { top: 76, right: 56, bottom: 76, left: 56 } as const;
 
 export interface Sheet {
   width: number;
   height: number;
-}
-
-export function sheetOf(paper: Paper, landscape = false): Sheet {
-  const { width, height } = papers[paper];
-  return landscape ? { width: height, height: width } : { width, height };
 }
 
 /** The part of a sheet within the margins. */

@@ -1,8 +1,9 @@
+import { papers } from '@/config/print';
 import type { Report, ReportContent } from '@/domain/report';
 import { reportFileName } from '../fileName';
 import type { ReportLocale } from '../locale';
 import { excerpt, spacedFingerprint } from '../text';
-import { sheetOf, textArea, type Pages, type PrintDocument } from './document';
+import { textArea, type Pages, type PrintDocument } from './document';
 import { findingSection, photoName } from './finding';
 import { inline, markup, paragraphs, type Markup } from './markup';
 import { fact, figure, framed, logoPicture, riskChip, table, toneChip, type Context } from './parts';
@@ -81,7 +82,7 @@ function inspectionPages(context: Context, report: Report, title: string): Pages
 /** The report of one inspection, signed or draft. */
 export function inspectionDocument(report: Report, locale: ReportLocale): PrintDocument {
   const { company, inspection, findings } = report.content;
-  const sheet = sheetOf(locale.paper);
+  const sheet = papers[locale.paper];
   const title = inspection.title.trim() || locale.t('report.title');
   const photos = findings.flatMap((finding, index) =>
     finding.photos.map(({ key }, at) => ({ key, name: photoName(locale, index, at) })),

@@ -1,17 +1,18 @@
+import { papers } from '@/config/print';
 import type { Dataset } from '@/domain/dataset';
 import type { Day } from '@/domain/dates';
 import type { Marker, Plan } from '@/domain/records';
 import { letterheadOf, type ReportImage } from '@/domain/report';
 import { fileName } from '../fileName';
 import type { ReportLocale } from '../locale';
-import { sheetOf, textArea, type PrintDocument } from './document';
+import { textArea, type PrintDocument } from './document';
 import { markup, paragraphs, type Content, type Markup } from './markup';
-import { aspectOf, fact, fitted, framed, logoPicture, picture, type Context } from './parts';
+import { fact, fitted, framed, logoPicture, picture, type Context } from './parts';
 
 /** With more markers than this, the plan gets all the room of the first page and the legend follows. */
 const FEW_MARKERS = 12;
 /** The height left to letterhead, title and client. */
-const HEAD = 215;
+const HEAD = 270;
 const LEGEND_HEADING = 62;
 const LEGEND_ROW = 40;
 
@@ -22,7 +23,7 @@ const badge = (n: number, size: number, place?: Markup): Markup =>
 function markedImage(context: Context, plan: Plan, image: ReportImage): Markup {
   const { markers } = plan;
   const few = markers.length <= FEW_MARKERS;
-  const diameter = few ? 24 : 19;
+  const diameter = few ? 24 : 20;
   const legend = few ? LEGEND_HEADING + Math.ceil(markers.length / 2) * LEGEND_ROW : 0;
   // A marker on the image's very edge still lies within the page.
   const size = fitted(image, {
@@ -67,8 +68,7 @@ export function planDocument(data: Dataset, plan: Plan, today: Day, locale: Repo
     width: photo?.width ?? 0,
     height: photo?.height ?? 0,
   };
-  // A sheet on its side has less height to spare, so only a long, busy plan gains by it.
-  const sheet = sheetOf(locale.paper, plan.markers.length > FEW_MARKERS && aspectOf(image) > 1.6);
+  const sheet = papers[locale.paper];
   const date = locale.day(today);
   return {
     title: plan.title,

@@ -1,5 +1,5 @@
 import { colors, tones } from '@/config/theme';
-import { MARGIN, textArea, type PrintDocument } from './document';
+import { textArea, type PrintDocument } from './document';
 
 const { brand, ink, hairline } = colors;
 const RULE = '#94A3B8';
@@ -33,8 +33,6 @@ h1, h2, h3, p { margin: 0; }
 .soft { color: ${ink.soft}; font-size: 11px; font-weight: 400; }
 .label, th { color: ${ink.soft}; font-size: 9.5px; font-weight: 600; letter-spacing: ${tracking}em; }
 
-.above { padding: ${BAND_INSET}px ${MARGIN.right}px 0 ${MARGIN.left}px; }
-.below { padding: 0 ${MARGIN.right}px ${BAND_INSET}px ${MARGIN.left}px; }
 .band { display: flex; gap: 20px; height: ${BAND}px; color: ${ink.soft}; font-size: 9px; line-height: 1.3; overflow: hidden; }
 .header { padding-top: 6px; }
 .footer { padding-top: 6px; border-top: 1px solid ${hairline}; }
@@ -61,7 +59,7 @@ h3 { font-size: 14px; font-weight: 600; }
 .bar { display: flex; gap: 2px; height: 7px; margin-bottom: ${GUTTER}px; }
 
 table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 11.5px; line-height: 1.45; }
-tr { break-inside: avoid; }
+tr, td { break-inside: avoid; }
 th, td { padding: 7px 0; padding-${end}: 12px; text-align: ${start}; vertical-align: top; }
 th { padding-top: 4px; padding-bottom: 5px; border-bottom: 1px solid ${RULE}; }
 td { border-bottom: 1px solid ${hairline}; }
@@ -88,7 +86,7 @@ img, svg { display: block; flex: none; }
 .plan { position: relative; flex: none; }
 .plate { display: flex; justify-content: center; margin-top: 14px; }
 .marker {
-  display: flex; flex: none; align-items: center; justify-content: center; border: 1.5px solid ${colors.card};
+  display: flex; flex: none; align-items: center; justify-content: center; border: 1px solid ${colors.card};
   border-radius: 50%; background: ${brand.DEFAULT}; color: ${colors.card}; font-weight: 600; line-height: 1; white-space: nowrap;
 }
 .plan .marker { position: absolute; }

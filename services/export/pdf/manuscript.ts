@@ -2,6 +2,7 @@ import type { RenderOptions } from 'takumi-pdf/no-init';
 import { MARGIN } from '@/reports/html/document';
 import { markup, type Markup } from '@/reports/html/markup';
 import type { Setting } from '@/reports/html/setting';
+import { BAND_INSET } from '@/reports/html/styles';
 import { hasRightToLeft, printable } from '@/reports/text';
 import type { Pictures } from './types';
 
@@ -10,6 +11,9 @@ export interface Manuscript {
   html: string;
   options: RenderOptions;
 }
+
+/** takumi-pdf keeps a header and a footer 20 px from the sheet's edge by itself. */
+const INSET = BAND_INSET - 20;
 
 /** Thai has no spaces between words, and takumi-pdf no dictionary to find them. */
 const withThaiBreaks = (html: string): string =>
@@ -34,8 +38,8 @@ export function manuscriptOf(setting: Setting, pictures: Pictures): Manuscript {
     html: html(setting.body),
     options: {
       css,
-      header: html(markup`<div class="above">${setting.header}</div>`),
-      footer: html(markup`<div class="below">${footer}</div>`),
+      header: html(markup`<div style="padding:${INSET}px ${MARGIN.right}px 0">${setting.header}</div>`),
+      footer: html(markup`<div style="padding:0 ${MARGIN.right}px ${INSET}px">${footer}</div>`),
       pages: { first: { header: false } },
       size: document.sheet,
       margin: MARGIN,
