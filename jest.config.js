@@ -1,10 +1,35 @@
 const alias = { '^@/(.*)$': '<rootDir>/$1' };
 
+/** Packages that ship source or ES modules only. */
+const compiled = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@formatjs',
+  '@fontsource',
+];
+
 /** The phone app's screens and adapters, under one of jest-expo's platform presets. */
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  testEnvironment: '<rootDir>/tests/phone/support/environment.js',
   testMatch: ['<rootDir>/tests/phone/**/*.test.{ts,tsx}'],
+  setupFiles: ['<rootDir>/tests/phone/support/setup.ts'],
+  transform: {
+    '\\.(ttf|woff2)$': '<rootDir>/tests/phone/support/assetPath.js',
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        caller: { name: 'metro', bundler: 'metro', platform },
+        // Metro sees to both for Hermes, whose Babel profile React Native's own mocks cannot run under.
+        plugins: ['dynamic-import-node', '@babel/plugin-transform-class-static-block'],
+      },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${compiled.join('|')})`],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/tests/phone/support/empty.js',
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',

@@ -1,0 +1,83 @@
+import { Platform } from 'react-native';
+import { device } from '../device';
+import { outside } from '../outside';
+import { cached, File } from './fileSystem';
+
+async function pick() {
+  const assets = device.picks.splice(0).map(({ name, bytes, mimeType }) => ({
+    uri: cached(bytes, name.split('.').at(-1)!),
+    name,
+    fileName: name,
+    mimeType,
+  }));
+  const result = assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
+  if (!device.endsBehindPicker) return result;
+  device.endsBehindPicker = false;
+  if (Platform.OS === 'android' && !result.canceled) device.pendingPick = result;
+  return new Promise(() => {});
+}
+
+export const documentPicker = { getDocumentAsync: pick };
+
+export const imagePicker = {
+  requestCameraPermissionsAsync: async () => ({ granted: device.cameraAllowed }),
+  launchImageLibraryAsync: pick,
+  launchCameraAsync: async () => (device.cameraAllowed ? pick() : Promise.reject(new Error('No permission'))),
+  async getPendingResultAsync() {
+    const result = device.pendingPick;
+    device.pendingPick = null;
+    return result;
+  },
+};
+
+class Bitmap {
+  constructor(
+    private pixels: Buffer | undefined,
+    readonly width: number,
+    readonly height: number,
+  ) {}
+
+  open() {
+    if (!this.pixels) throw new Error('The image was released');
+    return outside('sharp')(this.pixels, { raw: { width: this.width, height: this.height, channels: 4 } });
+  }
+
+  async saveAsync({ format = 'jpeg', compress = 1 } = {}) {
+    const background = Platform.OS === 'android' ? 'black' : 'white';
+    const quality = Math.round(compress * 100);
+    const image =
+      format === 'png' ? this.open().png() : this.open().flatten({ background }).jpeg({ quality });
+    return { uri: cached(await image.toBuffer(), format), width: this.width, height: this.height };
+  }
+
+  release() {
+    this.pixels = undefined;
+  }
+}
+
+function manipulate(source: string | Bitmap) {
+  let size: { width?: number; height?: number } | undefined;
+  const context = {
+    resize: (to: typeof size) => ((size = to), context),
+    async renderAsync() {
+      const image =
+        typeof source === 'string'
+          ? outside('sharp')(Buffer.from(new File(source).bytesSync())).rotate()
+          : source.open();
+      const sized = size ? image.resize({ ...size, fit: 'fill' }) : image;
+      const { data, info } = await sized
+        .toColourspace('srgb')
+        .ensureAlpha()
+        .raw()
+        .toBuffer({ resolveWithObject: true });
+      return new Bitmap(data, info.width, info.height);
+    },
+    release() {},
+  };
+  return context;
+}
+
+export const imageManipulator = {
+  ImageManipulator: { manipulate },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+};
