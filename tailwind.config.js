@@ -29,7 +29,7 @@ const typeScale = {
 const page = {
   html: { '--start': 'left', '--ring': colors.brand.DEFAULT, WebkitFontSmoothing: 'antialiased' },
   'html[dir=rtl]': { '--start': 'right' },
-  '.bg-brand > *': { '--ring': colors.card },
+  '[role=banner]': { '--ring': colors.card },
   ':focus-visible': { outline: '2px solid var(--ring)', outlineOffset: '2px' },
   ':is(input, textarea, select, [role=tab], [role=row], .ring-inside):focus-visible': {
     outlineOffset: '-2px',

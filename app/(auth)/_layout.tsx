@@ -1,1 +1,1 @@
-export { Entrance as default } from '@/components/navigation/gate';
+export { Entrance as default } from '@/components/navigation/Entrance';

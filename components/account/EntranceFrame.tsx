@@ -60,7 +60,7 @@ export function EntranceFrame({ title, children }: { title: string; children: Re
           className={`grow items-center bg-card px-6 pt-8 ${desktop ? 'justify-center' : 'rounded-t-3xl'}`}
           style={{ paddingBottom: bottom + 32 }}
         >
-          <View className="w-full max-w-[440px] gap-4">
+          <View role="form" className="w-full max-w-[440px] gap-4">
             <Text variant="figure" level={1}>
               {title}
             </Text>

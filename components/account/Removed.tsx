@@ -3,8 +3,6 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { confirm } from '@/components/ui/confirm';
-import { attempt } from '@/components/ui/errors';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
@@ -13,7 +11,7 @@ import { inspectionsWith } from '@/domain/unsent';
 import { useDataset } from '@/hooks/useDataset';
 import { useFormat } from '@/hooks/useFormat';
 import { useSync } from '@/hooks/useSync';
-import { signOut } from '@/services/account';
+import { leave } from './leave';
 
 /** All that a removed member sees: why, a last export of their unsent inspections, and the way out. */
 export function Removed(): ReactElement {
@@ -23,15 +21,6 @@ export function Removed(): ReactElement {
   const { waiting, rejected, uploading, failedUploads, unsent } = useSync();
   const files = [...uploading, ...failedUploads].map(({ id }) => id);
   const inspections = inspectionsWith(data, [...waiting, ...rejected], files);
-  const leave = async () => {
-    const question = {
-      title: t('signOut.loseAsk'),
-      message: t('signOut.unsent', { count: unsent }),
-      action: t('common.remove'),
-      danger: true,
-    };
-    if (unsent === 0 || (await confirm(question))) await attempt(() => signOut({ removeData: true }));
-  };
   return (
     <Page
       title={t('menu.team')}
@@ -42,7 +31,7 @@ export function Removed(): ReactElement {
           variant="danger"
           large
           className="grow md:grow-0"
-          onPress={leave}
+          onPress={() => leave({ removeData: true, unsent })}
         />
       }
     >

@@ -14,7 +14,7 @@ import { limits } from '@/config/limits';
 import { RuleError } from '@/domain/errors';
 import { hasInk } from '@/domain/signatureShape';
 import { useUser } from '@/hooks/useSession';
-import { changeProfile } from '@/services/account/profile';
+import { changeProfile } from '@/services/account';
 
 /** The signature that the Sign screen offers. */
 export function SavedSignature(): ReactElement {

@@ -31,7 +31,7 @@ import { useDataset } from '@/hooks/useDataset';
 import { useFormDraft } from '@/hooks/useFormDraft';
 import { usePlaces } from '@/hooks/usePlaces';
 import { useMailDelivered, useReadOnly, useUser } from '@/hooks/useSession';
-import { changeProfile } from '@/services/account/profile';
+import { changeProfile } from '@/services/account';
 import { perform } from '@/services/store';
 import { CompanyLogo } from './CompanyLogo';
 import { LanguageSelect } from './LanguageSelect';

@@ -4,30 +4,17 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chips';
-import { confirm } from '@/components/ui/confirm';
 import { Dialog } from '@/components/ui/Dialog';
-import { attempt } from '@/components/ui/errors';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useSync } from '@/hooks/useSync';
-import { signOut } from '@/services/account';
+import { leave } from './leave';
 
-/** Signs out. Unsent work is removed only after a second question. */
+/** Says what is unsent, and offers to remove the local copy. */
 export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { unsent } = useSync();
   const [removeData, setRemoveData] = useState(false);
-  const warning = t('signOut.unsent', { count: unsent });
-  const leave = async () => {
-    const question = {
-      title: t('signOut.loseAsk'),
-      message: warning,
-      action: t('common.remove'),
-      danger: true,
-    };
-    if (removeData && unsent > 0 && !(await confirm(question))) return;
-    await attempt(() => signOut({ removeData }));
-  };
   const footer = (
     <>
       <Button label={t('common.cancel')} variant="secondary" className="grow md:grow-0" onPress={onClose} />
@@ -35,13 +22,13 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
         label={t('signOut.title')}
         variant={removeData ? 'danger' : 'primary'}
         className="grow md:grow-0"
-        onPress={leave}
+        onPress={() => leave({ removeData, unsent })}
       />
     </>
   );
   return (
     <Dialog title={t('signOut.title')} onClose={onClose} footer={footer}>
-      {unsent > 0 && <Notice tone="upcoming" message={warning} />}
+      {unsent > 0 && <Notice tone="upcoming" message={t('signOut.unsent', { count: unsent })} />}
       <Text variant="soft">{t('signOut.hint')}</Text>
       <Chip
         role="checkbox"

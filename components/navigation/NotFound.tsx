@@ -6,10 +6,16 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Empty } from '@/components/ui/Empty';
 import { Page } from '@/components/ui/Page';
+import { Spinner } from '@/components/ui/Spinner';
+import { useCaughtUp } from '@/hooks/useSync';
+import { useConnection } from '@/services/sync';
 
-/** For an unknown address, or a record that is not on this device. */
+/** For an unknown address, or a record that is not on this device. It waits for a new device's first sync. */
 export function NotFound(): ReactElement {
   const { t } = useTranslation();
+  const caughtUp = useCaughtUp();
+  const reachable = useConnection(({ state }) => state === 'connecting' || state === 'online');
+  if (!caughtUp && reachable) return <Spinner />;
   return (
     <Page title={t('problem.notFound')} back="/">
       <Card>

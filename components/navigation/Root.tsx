@@ -16,6 +16,7 @@ import { startSession } from '@/services/account';
 import { startI18n } from '@/services/i18n';
 import { Crash, Halt } from './Crash';
 import { Direction } from './Direction';
+import { WORKSPACE } from './Entrance';
 import { Menu } from './Menu';
 
 const theme = {
@@ -32,8 +33,6 @@ const drawerStyle = {
   borderBottomLeftRadius: 0,
   borderBottomRightRadius: 0,
 };
-
-const WORKSPACE = '(app)';
 
 function Navigator(): ReactElement {
   const { t } = useTranslation();

@@ -1,35 +1,40 @@
-import { Stack } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { Redirect, Stack } from 'expo-router';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Removed } from '@/components/account/Removed';
+import { WordOffers } from '@/components/export/WordOffers';
+import { InterruptedPhotos } from '@/components/photos/InterruptedPhotos';
 import { Spinner } from '@/components/ui/Spinner';
 import { useSession } from '@/hooks/useSession';
-import { sendProfile } from '@/services/account/profile';
-import { afterEachSync } from '@/services/sync';
 import { Banners } from './Banners';
-import { ToSignIn } from './gate';
 import { TopBar } from './TopBar';
 
 /** The one screen that stays open to a removed member. */
 const EXPORT = 'inspections/[id]/export';
 
-/** Everything behind the sign-in. */
+function Gate({ name, children }: { name: string; children: ReactElement }): ReactElement {
+  const phase = useSession((session) => session.phase);
+  if (phase === 'signedIn' || (phase === 'removed' && name === EXPORT)) return children;
+  return phase === 'removed' ? <Removed /> : <Spinner />;
+}
+
+/** Everything behind the sign-in. The stack outlives a sign-in, so that its address does; its screens do not. */
 export function Workspace(): ReactElement {
   const phase = useSession((session) => session.phase);
-  useEffect(() => afterEachSync(sendProfile), []);
-  if (phase === 'signedOut') return <ToSignIn />;
-  if (phase !== 'signedIn' && phase !== 'removed') return <Spinner />;
-  const removed = phase === 'removed';
+  const signedIn = phase === 'signedIn';
   return (
     <View className="flex-1 bg-page">
-      <TopBar bare={removed} />
+      <TopBar bare={!signedIn} />
       <View role="main" className="flex-1">
-        {!removed && <Banners />}
+        {signedIn && <Banners />}
+        {signedIn && <WordOffers />}
         <Stack
           screenOptions={{ headerShown: false }}
-          screenLayout={({ route, children }) => (removed && route.name !== EXPORT ? <Removed /> : children)}
+          screenLayout={({ route, children }) => <Gate name={route.name}>{children}</Gate>}
         />
       </View>
+      {signedIn && <InterruptedPhotos />}
+      {phase === 'signedOut' && <Redirect href="/sign-in" />}
     </View>
   );
 }

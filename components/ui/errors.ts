@@ -11,7 +11,8 @@ export const codeText = (code: string | undefined, count?: number): string =>
 export function errorText(error: unknown): string {
   if (error instanceof RuleError) return codeText(error.code, error.details.count);
   if (isOffline(error)) return t('errors.offline');
-  return codeText(error instanceof ApiError ? error.code : undefined);
+  if (error instanceof ApiError) return error.code ? codeText(error.code) : t('problem.server');
+  return t('errors.unknown');
 }
 
 /** Runs `work` and shows its failure as a toast. Resolves to whether it succeeded. */

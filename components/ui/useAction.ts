@@ -18,7 +18,7 @@ interface Options {
 export type Run = (command: Command, options?: Options) => Promise<boolean>;
 
 /** Asks before a change that costs signatures. Resolves to undefined if the user keeps them. */
-async function performAsking(command: Command): Promise<Command | undefined> {
+export async function performAsking(command: Command): Promise<Command | undefined> {
   try {
     return await perform(command);
   } catch (error) {

@@ -1,9 +1,19 @@
-import type { Member, Profile, SignedIn, Team, User } from '@/domain/account';
+import type { Member, Profile, SignedIn, Team } from '@/domain/account';
 import { cleanEmail } from '@/domain/fields';
 import { ApiError, connectTo } from '../api';
+import { updateLocal } from '../store';
 import { workspace } from '../store/workspace';
+import { syncNow } from '../sync';
 import { host } from './host';
-import { callServer, disconnect, enter, remember, updateAccount, useSession } from './session';
+import {
+  callServer,
+  disconnect,
+  enter,
+  remember,
+  UNSENT_PROFILE,
+  updateAccount,
+  useSession,
+} from './session';
 
 export { callServer, startSession, useSession } from './session';
 
@@ -69,14 +79,17 @@ export async function signOut({ removeData }: { removeData: boolean }): Promise<
   void revoking.catch(() => undefined);
   disconnect();
   await host.writeToken(null);
-  useSession.setState({ phase: 'signedOut', refused: false });
+  useSession.setState({ phase: 'signedOut', refused: false, ...(removeData && { account: undefined }) });
   if (!removeData) return;
   await replica.shelf.exclusive('write', () => Promise.all([replica.shelf.destroy(), files.destroy()]));
   await remember(undefined);
 }
 
-export async function saveProfile(profile: Partial<Profile>): Promise<void> {
-  await updateAccount(await callServer<{ user: User }>({ method: 'PATCH', url: '/me', data: profile }));
+/** Changes the profile on this device at once, also offline. The server hears of it with the next sync. */
+export async function changeProfile(changes: Partial<Profile>): Promise<void> {
+  await updateLocal<Partial<Profile>>(UNSENT_PROFILE, (unsent) => ({ ...unsent, ...changes }));
+  await updateAccount({ user: workspace().user });
+  void syncNow();
 }
 
 export const loadTeam = (): Promise<{ team: Team; members: Member[] }> => callServer({ url: '/team' });

@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { AxiosRequestConfig } from 'axios';
 import { create } from 'zustand';
-import type { Me, User } from '@/domain/account';
+import type { Me, Profile, User } from '@/domain/account';
 import { isSame } from '@/domain/merge';
 import { ApiError, connectTo, type Call } from '../api';
 import { openFileStore } from '../media/fileStore';
-import { newId } from '../store';
+import { getLocal, newId, updateLocal } from '../store';
 import { Replica, storageError } from '../store/replica';
 import { openShelf } from '../store/shelf';
 import { useWorkspace, workspace } from '../store/workspace';
@@ -14,6 +14,7 @@ import { afterEachSync, startSync, stopSync } from '../sync';
 import { host } from './host';
 
 const LAST_ACCOUNT = 'lastAccount';
+export const UNSENT_PROFILE = 'profile/unsent';
 const PROFILE_MAX_AGE = 60_000;
 
 /** The account that last used this device. It is signed in while there is a token. */
@@ -47,17 +48,26 @@ export async function remember(account: LastAccount | undefined): Promise<void> 
   useSession.setState({ account });
 }
 
+/** Takes in what is known of the user, under the changes that the server has not had yet. */
 export async function updateAccount(news: Partial<Me> & { user: User }): Promise<void> {
   const { account } = useSession.getState();
-  if (account?.user.id !== news.user.id || isSame(account, { ...account, ...news })) return;
-  useWorkspace.setState({ user: news.user });
-  await remember({ ...account, ...news });
+  if (account?.user.id !== news.user.id) return;
+  const user = { ...news.user, ...getLocal<Partial<Profile>>(UNSENT_PROFILE) };
+  const updated = { ...account, ...news, user };
+  if (isSame(account, updated)) return;
+  useWorkspace.setState({ user });
+  await remember(updated);
 }
 
 afterEachSync(async () => {
-  if (Date.now() - profileCheckedAt < PROFILE_MAX_AGE) return;
+  const { user } = workspace();
+  const changes = getLocal<Partial<Profile>>(UNSENT_PROFILE);
+  if (!changes && Date.now() - profileCheckedAt < PROFILE_MAX_AGE) return;
   profileCheckedAt = Date.now();
-  await updateAccount(await callServer<Me>({ url: '/me' }));
+  const news = await callServer<Me>({ method: changes ? 'PATCH' : 'GET', url: '/me', data: changes });
+  if (workspace().user.id !== user.id) return;
+  await updateAccount(news);
+  if (changes) await updateLocal(UNSENT_PROFILE, (unsent) => (isSame(unsent, changes) ? undefined : unsent));
 });
 
 export function disconnect(): void {
