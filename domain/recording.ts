@@ -1,5 +1,5 @@
 import type { Command } from './commands/edits';
-import { deleteFinding } from './commands/findings';
+import { defaultRiskLevelId, deleteFinding } from './commands/findings';
 import type { Dataset } from './dataset';
 import { findingsOf, photosOf } from './findings';
 import { byStamp } from './order';
@@ -23,7 +23,7 @@ export function recentPeople(data: Dataset, clientId: string, most: number): str
     .map((mention) => mention.responsible!.trim());
 }
 
-/** Deletes a finding in which nothing is written, dated or photographed. */
+/** Deletes a finding in which nothing is written, chosen or photographed. */
 export const dropIfBlank =
   (id: string): Command =>
   (data, context) => {
@@ -31,7 +31,8 @@ export const dropIfBlank =
     if (!finding || photosOf(data, finding).length > 0) return [];
     const { description, responsible, location, action, deadline } = finding;
     const written = [description, responsible, location, action, deadline].some((value) => value?.trim());
-    return written ? [] : deleteFinding(id)(data, context);
+    const chosen = finding.riskLevelId !== defaultRiskLevelId(data) || finding.status !== 'open';
+    return written || chosen ? [] : deleteFinding(id)(data, context);
   };
 
 /** A finding's number in its report. One that does not exist yet comes last. */

@@ -10,11 +10,10 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CountPill } from '@/components/ui/Chips';
 import { Empty } from '@/components/ui/Empty';
-import { StatusPill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { findingsOf } from '@/domain/findings';
 import type { Finding } from '@/domain/records';
-import { isSigned, lateFindings } from '@/domain/seals';
+import { lateFindings } from '@/domain/seals';
 import { useDataset } from '@/hooks/useDataset';
 import { FindingRow } from './FindingRow';
 
@@ -54,7 +53,6 @@ export function FindingList({ inspectionId, editable, above, onTemplate }: Props
           {t('kinds.finding')}
         </Text>
         <CountPill count={findings.length} />
-        {!isSigned(data, inspectionId) && <StatusPill label={t('status.draft')} tone="neutral" />}
         <View className="grow flex-row flex-wrap justify-end gap-2">
           {editable && (
             <Button

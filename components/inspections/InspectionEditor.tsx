@@ -104,15 +104,16 @@ function Editor({ id, client }: { id: string; client: Client }): ReactElement {
       />
     </>
   );
+  const DraftExport = desktop ? Button : IconButton;
   const actions = inspection && !signed && (
     <>
-      <IconButton {...exportPdf} variant="secondary" />
+      <DraftExport {...exportPdf} variant="secondary" />
       {editable && (
         <IconButton label={t('inspection.delete')} icon={Trash} variant="secondary" onPress={remove} />
       )}
     </>
   );
-  const steps = <InspectionSteps inspectionId={id} current={0} />;
+  const steps = <InspectionSteps inspectionId={id} current={0} signed={signed} />;
   const details = (
     <View className="gap-4">
       {!desktop && steps}
@@ -124,7 +125,7 @@ function Editor({ id, client }: { id: string; client: Client }): ReactElement {
   return (
     <Page
       title={form.values.title.trim() || t(inspection ? 'kind.inspection' : 'inspection.new')}
-      subtitle={client.name}
+      subtitle={`${t(signed ? 'status.signed' : 'status.draft')} · ${client.name}`}
       icon={ClipboardList}
       back={home}
       actions={actions}

@@ -13,14 +13,17 @@ interface Props {
   inspectionId: string;
   /** 0 for the inspection, 1 for signing, 2 for the export. */
   current: number;
+  /** Every step of a signed report can be visited. */
+  signed?: boolean;
 }
 
 /** Inspection → Sign → Export. An earlier step leads back to its screen. */
-export function InspectionSteps({ inspectionId, current }: Props): ReactElement {
+export function InspectionSteps({ inspectionId, current, signed }: Props): ReactElement {
   const { t } = useTranslation();
-  const steps = STEPS.map(({ key, path }, index) => ({
-    label: t(key),
-    onPress: index < current ? () => router.dismissTo(`/inspections/${inspectionId}${path}`) : undefined,
-  }));
+  const steps = STEPS.map(({ key, path }, index) => {
+    const address = `/inspections/${inspectionId}${path}` as const;
+    if (index < current) return { label: t(key), onPress: () => router.dismissTo(address) };
+    return { label: t(key), onPress: signed ? () => router.push(address) : undefined };
+  });
   return <Steps steps={steps} current={current} />;
 }

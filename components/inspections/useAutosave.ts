@@ -61,6 +61,7 @@ export function useAutosave<V extends object>({ entity, id, stored, blank, save 
   const [badDay, setBadDay] = useState<keyof V>();
   const waiting = useRef(unsaved);
   const writes = useRef(Promise.resolve(true));
+  const finishing = useRef(false);
   const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   // A record that a teammate deletes stays on screen, and the next input stores all of it again.
@@ -112,6 +113,15 @@ export function useAutosave<V extends object>({ entity, id, stored, blank, save 
     else void flush();
   }
 
+  async function finish({ create = false } = {}): Promise<boolean> {
+    // A second press during a slow write must not lead onwards twice.
+    if (finishing.current) return false;
+    finishing.current = true;
+    const written = await flush(create);
+    finishing.current = false;
+    return written && !badDay;
+  }
+
   const leave = useEffectEvent(() => void (failure || flush()));
   useEffect(() => () => leave(), []);
 
@@ -123,7 +133,7 @@ export function useAutosave<V extends object>({ entity, id, stored, blank, save 
     values,
     failure: failure ? errorText(failure) : undefined,
     change,
-    finish: async ({ create } = {}) => (await flush(create)) && !badDay,
+    finish,
     discard,
     text: (field, { whenDone } = {}) => ({
       value: values[field] as string,

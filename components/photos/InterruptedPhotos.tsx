@@ -12,7 +12,7 @@ export function InterruptedPhotos(): null {
     const interrupted = await interruptedImages();
     if (!interrupted) return;
     const { target, files } = interrupted;
-    router.push(findingAddress(target.inspectionId, target.findingId));
+    router.navigate(findingAddress(target.inspectionId, target.findingId));
     await attach(target, files);
   });
   useEffect(() => void attempt(() => resume()), []);

@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
-import ImageIcon from 'lucide-react-native/icons/image';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
@@ -12,7 +13,7 @@ interface Props {
   size?: number;
 }
 
-/** A square picture for lists, or a placeholder while its file is not on this device. Decorative. */
+/** A decorative square picture for lists, or a sign that there is none or that it has yet to arrive. */
 export function Thumbnail({ fileKey, size = 56 }: Props): ReactElement {
   const uri = useFileUri(fileKey);
   return (
@@ -24,7 +25,7 @@ export function Thumbnail({ fileKey, size = 56 }: Props): ReactElement {
       {uri ? (
         <Image source={{ uri }} alt="" cachePolicy="memory" style={{ width: size, height: size }} />
       ) : (
-        <Icon icon={ImageIcon} size={20} color={colors.ink.muted} />
+        <Icon icon={fileKey ? CloudDownload : ImageOff} size={20} color={colors.ink.muted} />
       )}
     </View>
   );

@@ -2,7 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { Keyboard, type ScrollView } from 'react-native';
 import { InspectionSteps } from '@/components/inspections/InspectionSteps';
 import { askToDiscard, useLeaveQuestion } from '@/components/inspections/useLeaveQuestion';
 import { Button } from '@/components/ui/Button';
@@ -40,6 +40,7 @@ export function DraftSigning({ inspectionId }: { inspectionId: string }): ReactE
 
   async function add() {
     if (full) return toast(t('errors.signatureLimit'), { tone: 'overdue' });
+    Keyboard.dismiss();
     if (await signer.submit()) return;
     if (desktop) page.current?.scrollTo({ y: 0 });
     else page.current?.scrollToEnd();

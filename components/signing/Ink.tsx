@@ -26,7 +26,7 @@ export function Ink({ within, onStrokes }: InkProps): ReactElement {
       <SignatureCanvas
         ref={canvas}
         {...PEN}
-        penColor={colors.ink.DEFAULT}
+        penColor={colors.brand.dark}
         nestedScrollEnabled
         webStyle={BARE_CANVAS}
         webviewContainerStyle={{ backgroundColor: 'transparent' }}

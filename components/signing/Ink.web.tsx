@@ -12,7 +12,7 @@ export function Ink({ width, height, onStrokes }: InkProps): ReactElement {
     element.width = width * devicePixelRatio;
     element.height = height * devicePixelRatio;
     element.getContext('2d')!.scale(devicePixelRatio, devicePixelRatio);
-    const pad = new Pad(element, { ...PEN, throttle: 0, penColor: colors.ink.DEFAULT });
+    const pad = new Pad(element, { ...PEN, throttle: 0, penColor: colors.brand.dark });
     pad.addEventListener('endStroke', () => report(pad.toData()));
     return () => pad.off();
   }, [width, height]);

@@ -41,7 +41,7 @@ export function LockedReport({ seal }: { seal: Seal }): ReactElement {
         />
       }
     >
-      <InspectionSteps inspectionId={inspectionId} current={1} />
+      <InspectionSteps inspectionId={inspectionId} current={1} signed />
       <SealNotices inspectionId={inspectionId} />
       {report && (
         <Beside content={report.content}>

@@ -20,7 +20,7 @@ export function SignatureView({ svgPath, height = 72 }: Props): ReactElement {
         <Path
           d={svgPath}
           fill="none"
-          stroke={colors.ink.DEFAULT}
+          stroke={colors.brand.dark}
           strokeWidth={1.8}
           vectorEffect="non-scaling-stroke"
           strokeLinecap="round"
