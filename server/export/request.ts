@@ -65,8 +65,8 @@ export function readRequest(body: unknown): WordRequest {
   try {
     return schema.validateSync(body, { strict: true, disableStackTrace: true });
   } catch (error) {
-    if (!ValidationError.isError(error)) throw error;
-    const field = error.path || 'body';
+    // yup prints a faulty value, and overflows the stack on one that is nested deeply enough.
+    const field = (ValidationError.isError(error) && error.path) || 'body';
     throw new Refusal(400, 'invalid', `${field}: missing, not valid or over its limit.`, field);
   }
 }

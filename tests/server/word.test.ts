@@ -124,7 +124,7 @@ test.each([
 });
 
 test('a text of endless lines is refused', async () => {
-  const findings = Array(21).fill(sampleFinding({ description: 'a\n'.repeat(10_000) }));
+  const findings = Array(11).fill(sampleFinding({ description: 'a\n'.repeat(10_000) }));
   expect((await user.post('/export/docx', sampleReport(findings))).status).toBe(413);
 });
 

@@ -12,8 +12,8 @@ import { colors } from '@/config/theme';
 import { printable, startsRightToLeft } from '@/reports/text';
 import { Refusal } from '../../errors';
 
-/** Far above the longest report. Each run costs time and memory, however short its text. */
-const MOST_RUNS = 200_000;
+/** About twice a report of 2,000 findings. Each run costs time and memory, however short its text. */
+const MOST_RUNS = 100_000;
 
 const RIGHT_TO_LEFT = '\\u0590-\\u08FF\\uFB1D-\\uFDFF\\uFE70-\\uFEFF';
 const RIGHT_LETTER = `[${RIGHT_TO_LEFT}]`;
