@@ -31,7 +31,7 @@ function Invitation({ team, change }: { team: Team; change: Change }): ReactElem
       <View className="flex-row flex-wrap items-center gap-3">
         {active && (
           <View className="grow rounded-lg border border-dashed border-field bg-page px-5 py-1.5 md:grow-0">
-            <Text variant="figure" selectable testID="invite-code" className="text-center tracking-[4px]">
+            <Text variant="figure" selectable className="text-center tracking-[4px]">
               {team.inviteCode}
             </Text>
           </View>

@@ -51,8 +51,9 @@ export function Menu({ navigation }: Pick<DrawerContentComponentProps, 'navigati
     navigation.closeDrawer();
     if (href === path) return;
     // Going home closes the screens on the way, which would otherwise pile up all day.
-    if (href === '/') router.dismissTo(href);
-    else router.navigate(href);
+    const go = href === '/' ? router.dismissTo : router.navigate;
+    // The open drawer is an entry in the browser's history. In one step, the new screen would replace the last.
+    setTimeout(() => go(href));
   };
   return (
     <View
