@@ -94,7 +94,7 @@ export function PlanCanvas({ file, markers, selected, actions, children }: Props
               <View className="pointer-events-none flex-1">
                 <Image
                   source={uri}
-                  alt={t('kind.plan')}
+                  accessibilityLabel={t('kind.plan')}
                   contentFit="fill"
                   cachePolicy="memory"
                   allowDownscaling={false}
