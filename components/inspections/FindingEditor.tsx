@@ -31,7 +31,7 @@ import { useReadOnly } from '@/hooks/useSession';
 import { newId, perform } from '@/services/store';
 import { FindingDuties, type FindingValues } from './FindingDuties';
 import { FollowUps } from './FollowUps';
-import { findingAddress } from './links';
+import { findingAddress, hasRoom } from './openFinding';
 import { RiskButtons } from './RiskButtons';
 import { SaveFailure } from './SaveFailure';
 import { useAutosave } from './useAutosave';
@@ -68,6 +68,11 @@ function Editor({ id, inspection }: { id: string; inspection: Inspection }): Rea
   const [begunHere] = useState(!stored);
   useEffect(() => () => void (begunHere && perform(dropIfBlank(id)).catch(() => undefined)), [begunHere, id]);
 
+  async function saveAndNext() {
+    if ((await form.finish()) && hasRoom(inspection.id))
+      router.replace(findingAddress(inspection.id, newId()));
+  }
+
   async function remove() {
     const question = { title: t('finding.delete'), message: t('finding.deleteAsk') };
     if (!(await confirm({ ...question, action: t('common.delete'), danger: true }))) return;
@@ -91,7 +96,7 @@ function Editor({ id, inspection }: { id: string; inspection: Inspection }): Rea
         mirror
         large
         className="grow md:grow-0"
-        onPress={async () => (await form.finish()) && router.replace(findingAddress(inspection.id, newId()))}
+        onPress={saveAndNext}
       />
     </>
   );

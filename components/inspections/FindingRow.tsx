@@ -20,7 +20,7 @@ import { reportRisk } from '@/domain/report';
 import { urgencyOf } from '@/domain/status';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
-import { findingAddress } from './links';
+import { findingAddress } from './openFinding';
 
 interface Props {
   data: Dataset;

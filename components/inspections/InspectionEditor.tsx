@@ -29,7 +29,7 @@ import { newId } from '@/services/store';
 import { FindingList } from './FindingList';
 import { InspectionDetails, type Details } from './InspectionDetails';
 import { InspectionSteps } from './InspectionSteps';
-import { findingAddress } from './links';
+import { findingAddress, hasRoom } from './openFinding';
 import { SaveFailure } from './SaveFailure';
 import { SealNotices } from './SealNotices';
 import { useAutosave } from './useAutosave';
@@ -65,7 +65,7 @@ function Editor({ id, client }: { id: string; client: Client }): ReactElement {
 
   async function addFinding(template?: FindingFields) {
     const findingId = newId();
-    if (!(await ready())) return;
+    if (!hasRoom(id) || !(await ready())) return;
     if (template && !(await run(saveFinding(id, findingId, template)))) return;
     router.push(findingAddress(id, findingId));
   }

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { DateFieldProps } from '@/components/ui/DateField';
 import { errorText } from '@/components/ui/errors';
 import type { TextFieldProps } from '@/components/ui/TextField';
-import { useAction } from '@/components/ui/useAction';
+import { performAsking } from '@/components/ui/useAction';
 import type { Command } from '@/domain/commands/edits';
 import { RuleError } from '@/domain/errors';
 import type { Entity } from '@/domain/records';
-import { perform } from '@/services/store';
 
 interface Options<V> {
   entity: Entity;
@@ -55,7 +54,6 @@ const without = <V extends object>(fields: Partial<V>, gone: Partial<V>): Partia
  */
 export function useAutosave<V extends object>({ entity, id, stored, blank, save }: Options<V>): Autosave<V> {
   const { t } = useTranslation();
-  const run = useAction();
   const [unsaved, showUnsaved] = useState<Partial<V>>({});
   const [failure, setFailure] = useState<unknown>();
   const [badDay, setBadDay] = useState<keyof V>();
@@ -85,16 +83,13 @@ export function useAutosave<V extends object>({ entity, id, stored, blank, save 
     const command: Command = (data, context) =>
       save(data.get(entity, id) ? changes : { ...held, ...changes })(data, context);
     try {
-      await perform(command);
-    } catch (error) {
-      if (!(error instanceof RuleError && error.code === 'hasSignatures')) {
-        setFailure(error);
-        return false;
-      }
-      if (!(await run(command))) {
+      if (!(await performAsking(command))) {
         discard();
         return false;
       }
+    } catch (error) {
+      setFailure(error);
+      return false;
     }
     keep(without(waiting.current, changes));
     setFailure(undefined);

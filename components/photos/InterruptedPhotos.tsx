@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { findingAddress } from '@/components/inspections/links';
+import { findingAddress } from '@/components/inspections/openFinding';
 import { attempt } from '@/components/ui/errors';
 import { interruptedImages } from '@/services/media/pick';
 import { useAttach } from './useAttach';

@@ -30,6 +30,8 @@ export function Ink({ within, onStrokes }: InkProps): ReactElement {
         nestedScrollEnabled
         webStyle={BARE_CANVAS}
         webviewContainerStyle={{ backgroundColor: 'transparent' }}
+        // The system may restart a web view, which then shows an empty pad.
+        onLoadEnd={() => onStrokes([])}
         onEnd={() => canvas.current?.getData()}
         onGetData={(json) => onStrokes(JSON.parse(json) as Stroke[])}
       />
