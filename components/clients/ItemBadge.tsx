@@ -17,6 +17,6 @@ const toneOf: Record<ReturnType<typeof statusName>, Tone> = {
 /** The status of a finding, document, device or qualification. */
 export function ItemBadge({ item }: { item: Pick<Item, 'kind' | 'urgency'> }): ReactElement {
   const { t } = useTranslation();
-  const name = statusName(item as Item);
+  const name = statusName(item);
   return <StatusPill label={t(`status.${name}`)} tone={toneOf[name]} />;
 }

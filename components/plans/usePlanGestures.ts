@@ -4,7 +4,7 @@ import { onImage, type Spot } from '@/domain/markers';
 import type { Size } from '@/services/media/picked';
 import { REACH } from './Pin';
 import type { MarkerActions } from './useMarkers';
-import { MARGIN, nearest, panned, pointOf, spotAt, zoomed } from './viewport';
+import { centreOf, MARGIN, nearest, panned, pointOf, spotAt, zoomed } from './viewport';
 import type { Camera, Placement, Point } from './viewport';
 
 /** How far a finger may slip, in pixels, before a tap becomes a drag. */
@@ -29,6 +29,7 @@ export function usePlanGestures(scene: Scene): [ComposedGesture, Dragged | undef
   const { frame, image, placement, markers, actions, moveCamera } = scene;
   const [dragged, setDragged] = useState<Dragged>();
   const grip = useRef<{ index: number; offset: Point }>(undefined);
+  const focus = useRef<Point>(undefined);
   const gripped = ({ x, y }: Point, offset: Point) =>
     onImage(spotAt(placement, { x: x + offset.x, y: y + offset.y }));
 
@@ -74,9 +75,14 @@ export function usePlanGestures(scene: Scene): [ComposedGesture, Dragged | undef
   const pinch = Gesture.Pinch()
     .withTestId('plan-pinch')
     .runOnJS(true)
-    .onChange(({ scaleChange, focalX: x, focalY: y }) =>
-      moveCamera((camera) => zoomed(frame, image, camera, scaleChange, { x, y })),
-    );
+    // The event's own focal point is measured from the frame on phones, but from the window on web.
+    .onTouchesMove(({ allTouches: [one, other] }) => {
+      if (one && other) focus.current = { x: (one.x + other.x) / 2, y: (one.y + other.y) / 2 };
+    })
+    .onChange(({ scaleChange }) => {
+      const between = focus.current ?? centreOf(frame);
+      moveCamera((camera) => zoomed(frame, image, camera, scaleChange, between));
+    });
 
   return [Gesture.Race(Gesture.Simultaneous(pan, pinch), tap), dragged];
 }
