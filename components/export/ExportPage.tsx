@@ -67,15 +67,17 @@ function Actions({ state, cancel, restart }: PdfJob): ReactElement {
   }
 }
 
-function FileCard({ pdf }: { pdf: Pdf }): ReactElement {
+/** Holds its place from the start, so that nothing moves under a finger when the PDF is done. */
+function FileCard({ name, pdf }: { name: string; pdf?: Pdf }): ReactElement {
   const { t } = useTranslation();
-  const megabytes = Math.max(0.1, Math.round(pdf.bytes.length / 100_000) / 10);
+  const format = useFormat();
+  const megabytes = pdf && format.number(Math.max(0.1, Math.round(pdf.bytes.length / 100_000) / 10));
   return (
     <Card role="status" className="flex-row items-center gap-3 p-4">
       <IconTile icon={FileText} />
       <View className="flex-1">
-        <Text variant="strong">{pdf.name}</Text>
-        <Text variant="soft">{t('export.size', { megabytes: useFormat().number(megabytes) })}</Text>
+        <Text variant="strong">{name}</Text>
+        <Text variant="soft">{megabytes ? t('export.size', { megabytes }) : '…'}</Text>
       </View>
     </Card>
   );
@@ -106,7 +108,9 @@ export function ExportPage({ document, obstacle, steps, children, ...header }: P
       {obstacle || (
         <View className="gap-4 lg:flex-row-reverse lg:items-start">
           <View className="gap-4 lg:w-80">
-            {state.phase === 'ready' && <FileCard pdf={state.pdf} />}
+            {document && (
+              <FileCard name={document.fileName} pdf={state.phase === 'ready' ? state.pdf : undefined} />
+            )}
             {children}
           </View>
           <View className="gap-4 lg:flex-1">

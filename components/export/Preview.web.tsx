@@ -29,7 +29,7 @@ function Sheet({ pages, number }: { pages: PdfPages; number: number }): ReactEle
       height={0}
       // A canvas places each glyph by its own direction.
       dir="ltr"
-      className="block w-full bg-card shadow-md"
+      className="block w-full bg-card shadow-sm"
       style={{ aspectRatio: pages.aspect }}
     />
   );

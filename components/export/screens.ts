@@ -1,3 +1,4 @@
 export { ComplianceExport } from './ComplianceExport';
 export { InspectionExport } from './InspectionExport';
 export { PlanExport } from './PlanExport';
+export { Rehearsal } from './Rehearsal';

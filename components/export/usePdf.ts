@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '@/hooks/useSession';
 import type { PrintDocument } from '@/reports/html/document';
+import { settingOf, type Setting } from '@/reports/html/setting';
 import { reportLocale, type ReportLocale } from '@/reports/locale';
 import { makePdf, type Gaps, type Pdf } from '@/services/export/pdf';
 
@@ -26,31 +27,29 @@ export function useReportLocale(): ReportLocale {
   return useMemo(() => reportLocale(t, i18n.language, country), [t, i18n.language, country]);
 }
 
-function printOf(document: PrintDocument): string {
-  const { body, footer } = document.pages(new Set());
-  return body.source + footer(0, 0).source;
-}
+const printOf = (setting: Setting | undefined) =>
+  setting && setting.body.source + setting.footer(0, 0).source;
 
 /** The same object for as long as it prints the same, so that an unrelated sync restarts nothing. */
-function useSteady(document: PrintDocument | undefined): PrintDocument | undefined {
-  const print = useMemo(() => document && printOf(document), [document]);
-  const [steady, setSteady] = useState({ document, print });
-  if (steady.print !== print) setSteady({ document, print });
-  return steady.document;
+function useSetting(document: PrintDocument | undefined): Setting | undefined {
+  const latest = useMemo(() => document && settingOf(document), [document]);
+  const [steady, setSteady] = useState(latest);
+  if (latest !== steady && printOf(latest) !== printOf(steady)) setSteady(latest);
+  return steady;
 }
 
 /** Makes the document's PDF at once, and again whenever what it prints changes. */
-export function usePdf(latest: PrintDocument | undefined): PdfJob {
-  const document = useSteady(latest);
+export function usePdf(document: PrintDocument | undefined): PdfJob {
+  const setting = useSetting(document);
   const [attempt, setAttempt] = useState({ cancelled: false });
-  const run = useMemo(() => (document && !attempt.cancelled ? { document } : undefined), [document, attempt]);
+  const run = useMemo(() => (setting && !attempt.cancelled ? { setting } : undefined), [setting, attempt]);
   const [reported, setReported] = useState<{ run: typeof run; state: PdfState }>();
 
   useEffect(() => {
     if (!run) return;
     const control = new AbortController();
     const report = (state: PdfState) => !control.signal.aborted && setReported({ run, state });
-    makePdf(run.document, {
+    makePdf(run.setting, {
       signal: control.signal,
       onPictures: (done, total) =>
         report(done < total ? { phase: 'working', pictures: { done, total } } : WORKING),

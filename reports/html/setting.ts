@@ -11,7 +11,7 @@ export interface Setting extends Pages, FontChoice {
   css: string;
 }
 
-export function settingOf(document: PrintDocument, missing: ReadonlySet<string>): Setting {
+export function settingOf(document: PrintDocument, missing: ReadonlySet<string> = new Set()): Setting {
   const pages = document.pages(missing);
   const text = pages.body.source + pages.header.source + pages.footer(0, 0).source;
   const fonts = chooseFonts(text, document.locale.language);

@@ -63,6 +63,7 @@ tr, td { break-inside: avoid; }
 th, td { padding: 7px 0; padding-${end}: 12px; text-align: ${start}; vertical-align: top; }
 th { padding-top: 4px; padding-bottom: 5px; border-bottom: 1px solid ${RULE}; }
 td { border-bottom: 1px solid ${hairline}; }
+td .row { margin: -1px 0; }
 .last { padding-${end}: 0; }
 
 .finding { padding-bottom: 22px; }

@@ -1,8 +1,9 @@
-import type { PrintDocument } from '@/reports/html/document';
-import { settingOf } from '@/reports/html/setting';
+import { sampleDocument } from '@/reports/html/sample';
+import { settingOf, type Setting } from '@/reports/html/setting';
+import type { ReportLocale } from '@/reports/locale';
 import { fetchFile } from '../../media/files';
 import type { OutgoingFile } from '../types';
-import { openPress } from './press';
+import { openPress, warmPress } from './press';
 import type { Printed } from './types';
 
 export type Pdf = OutgoingFile & Printed;
@@ -21,7 +22,7 @@ export interface Oversight {
   accept(gaps: Gaps): Promise<void>;
 }
 
-const AT_ONCE = 25;
+const AT_ONCE = 50;
 
 async function collect(keys: readonly string[], { signal, onPictures }: Oversight) {
   const pictures = new Map<string, Uint8Array>();
@@ -38,9 +39,11 @@ async function collect(keys: readonly string[], { signal, onPictures }: Oversigh
   return pictures;
 }
 
+export const rehearse = (locale: ReportLocale): void => warmPress(settingOf(sampleDocument(locale)));
+
 /** Needs no connection, except for pictures that have not reached this device. */
-export async function makePdf(document: PrintDocument, oversight: Oversight): Promise<Pdf> {
-  const complete = settingOf(document, new Set());
+export async function makePdf(complete: Setting, oversight: Oversight): Promise<Pdf> {
+  const { document } = complete;
   const press = openPress(complete.families, oversight.signal);
   const pictures = await collect([...new Set(document.pictures.map(({ key }) => key))], oversight);
   const absent = document.pictures.filter(({ key }) => !pictures.has(key));

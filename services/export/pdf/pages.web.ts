@@ -10,8 +10,9 @@ export interface PdfPages {
   close(): Promise<void>;
 }
 
-/** Sharp enough to read when zoomed on a phone. */
-const WIDTH_IN_PIXELS = 1500;
+/** Pages are drawn finer than the screen, to stay readable when zoomed on a phone. */
+const FINENESS = 2;
+const MOST_PIXELS_WIDE = 1800;
 
 /** pdf.js is shipped as it comes, in two files that the bundler treats as assets. */
 async function loadPdfJs(): Promise<typeof PdfJs> {
@@ -37,7 +38,8 @@ export async function openPages(bytes: Uint8Array): Promise<PdfPages> {
         .getPage(number)
         .then(async (page) => {
           if (erased) return;
-          const viewport = page.getViewport({ scale: WIDTH_IN_PIXELS / width });
+          const pixels = Math.min(canvas.clientWidth * devicePixelRatio * FINENESS, MOST_PIXELS_WIDE);
+          const viewport = page.getViewport({ scale: pixels / width });
           canvas.width = viewport.width;
           canvas.height = viewport.height;
           task = page.render({ canvasContext: canvas.getContext('2d')!, viewport });

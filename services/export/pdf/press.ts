@@ -8,14 +8,14 @@ import { Markup } from '@/reports/html/markup';
 import { webPage, type Setting } from '@/reports/html/setting';
 import { fontFiles } from './fontFiles';
 import { bandPages, points, stamp } from './stamp';
-import type { OpenPress, Pictures, Printed } from './types';
+import type { OpenPress, Pictures, Printed, WarmPress } from './types';
 
 /** expo-print never answers when its web view is ended for want of memory. */
 const PATIENCE = { base: 60_000, perMegabyte: 5_000 };
 
 async function fontFace(family: Family, weight: string, module: number): Promise<string> {
-  const { localUri, type } = await Asset.fromModule(module).downloadAsync();
-  const source = `data:font/${type};base64,${await new File(localUri!).base64()}`;
+  const { localUri } = await Asset.fromModule(module).downloadAsync();
+  const source = `data:application/octet-stream;base64,${await new File(localUri!).base64()}`;
   return `@font-face { font-family: "${family}"; font-weight: ${weight}; font-display: swap; src: url(${source}); }`;
 }
 
@@ -82,3 +82,6 @@ export const openPress: OpenPress = (_families, signal) => (setting, pictures) =
   );
   return printed;
 };
+
+/** It starts afresh for every job. */
+export const warmPress: WarmPress = () => undefined;

@@ -6,6 +6,8 @@ import type { Manuscript } from './manuscript';
 export interface Order {
   engine: string;
   fonts: { name: string; weight: number; url: string }[];
+  /** Rendered and thrown away: browsers optimise WebAssembly only once it has run. */
+  rehearsal?: Manuscript;
   job?: Manuscript;
 }
 
@@ -19,12 +21,14 @@ async function register({ url, ...face }: Order['fonts'][number]): Promise<unkno
   return (await engine!).registerFont({ ...face, data });
 }
 
-async function work({ engine: url, fonts, job }: Order): Promise<void> {
+async function work({ engine: url, fonts, rehearsal, job }: Order): Promise<void> {
   engine ??= startEngine({ module_or_path: url }).then(() => new PdfRenderer());
   for (const font of fonts) if (!registered.has(font.url)) registered.set(font.url, register(font));
   await Promise.all(registered.values());
+  const renderer = await engine;
+  if (rehearsal) await renderer.render(rehearsal.html, rehearsal.options);
   if (!job) return;
-  const bytes = await (await engine).render(job.html, job.options);
+  const bytes = await renderer.render(job.html, job.options);
   self.postMessage({ bytes } satisfies Outcome, { transfer: [bytes.buffer as ArrayBuffer] });
 }
 

@@ -15,3 +15,6 @@ export type Press = (setting: Setting, pictures: Pictures) => Promise<Printed>;
 
 /** The press is given up when `signal` aborts. */
 export type OpenPress = (families: readonly Family[], signal: AbortSignal) => Press;
+
+/** Lets the engine practise on a sample, so that the next press starts at full speed. */
+export type WarmPress = (sample: Setting) => void;
