@@ -33,6 +33,10 @@ export function FindingDuties({ form, clientId, disabled, followed }: Props): Re
   const today = useToday();
   // Fixed while the form is open, so that no button moves under the thumb.
   const [people] = useState(() => recentPeople(data, clientId, PEOPLE_OFFERED));
+  const responsible = form.text('responsible', { whenDone: followed });
+  const deadline = form.day('deadline', { whenDone: followed });
+  const location = form.text('location');
+  const action = form.text('action');
   const shortcuts = [
     { label: t('finding.today'), value: today },
     { label: t('finding.inWeek'), value: plusDays(today, 7) },
@@ -45,7 +49,7 @@ export function FindingDuties({ form, clientId, disabled, followed }: Props): Re
           label={t('fields.responsible')}
           autoCapitalize="words"
           disabled={disabled}
-          {...form.text('responsible', { whenDone: followed })}
+          {...responsible}
         />
         {!disabled && people.length > 0 && (
           <View className="flex-row flex-wrap gap-2">
@@ -60,14 +64,9 @@ export function FindingDuties({ form, clientId, disabled, followed }: Props): Re
           </View>
         )}
       </View>
-      <DateField
-        label={t('fields.deadline')}
-        shortcuts={shortcuts}
-        disabled={disabled}
-        {...form.day('deadline', { whenDone: followed })}
-      />
-      <TextField label={t('fields.location')} disabled={disabled} {...form.text('location')} />
-      <TextField label={t('fields.action')} multiline disabled={disabled} {...form.text('action')} />
+      <DateField label={t('fields.deadline')} shortcuts={shortcuts} disabled={disabled} {...deadline} />
+      <TextField label={t('fields.location')} disabled={disabled} {...location} />
+      <TextField label={t('fields.action')} multiline disabled={disabled} {...action} />
       <Field label={t('fields.status')}>
         <Chips
           label={t('fields.status')}

@@ -100,6 +100,7 @@ function Editor({ id, inspection }: { id: string; inspection: Inspection }): Rea
       />
     </>
   );
+  const description = form.text('description');
   const place = [inspection.title.trim(), data.get('client', inspection.clientId)?.name];
 
   return (
@@ -121,12 +122,7 @@ function Editor({ id, inspection }: { id: string; inspection: Inspection }): Rea
       <Columns>
         <Card className="grow gap-4 p-4">
           <FindingPhotos inspectionId={inspection.id} findingId={id} disabled={disabled} />
-          <TextField
-            label={t('fields.description')}
-            multiline
-            disabled={disabled}
-            {...form.text('description')}
-          />
+          <TextField label={t('fields.description')} multiline disabled={disabled} {...description} />
           <RiskButtons
             levels={riskLevelsOf(data)}
             value={form.values.riskLevelId}

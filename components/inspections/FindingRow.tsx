@@ -43,6 +43,7 @@ export const FindingRow = memo(function FindingRow(props: Props): ReactElement {
   const today = useToday();
   const run = useAction();
   const photos = photosOf(data, finding);
+  const risk = reportRisk(data.get('riskLevel', finding.riskLevelId));
   const due = finding.deadline ?? null;
   const urgency = finding.status === 'done' ? 'done' : urgencyOf('finding', due, today);
   const who = finding.responsible.trim().slice(0, EXCERPT);
@@ -60,7 +61,7 @@ export const FindingRow = memo(function FindingRow(props: Props): ReactElement {
               {number}. {finding.description.trim().slice(0, EXCERPT) || t('common.untitled')}
             </Text>
             <View className="flex-row flex-wrap gap-1.5">
-              <RiskPill {...reportRisk(data.get('riskLevel', finding.riskLevelId))} />
+              <RiskPill {...risk} />
               <ItemBadge item={{ kind: 'finding', urgency }} />
               {late && <StatusPill label={t(`inspection.${late}`)} tone="upcoming" />}
             </View>

@@ -22,24 +22,23 @@ export function InspectionDetails({
   disabled: boolean;
 }): ReactElement {
   const { t } = useTranslation();
+  const title = form.text('title');
+  const location = form.text('location');
+  const date = form.day('date', { required: true });
+  const inspector = form.text('inspector');
   const half = 'grow basis-36';
   return (
     <Card className="gap-3 p-4">
-      <TextField label={t('fields.title')} disabled={disabled} {...form.text('title')} />
-      <TextField label={t('fields.location')} disabled={disabled} {...form.text('location')} />
+      <TextField label={t('fields.title')} disabled={disabled} {...title} />
+      <TextField label={t('fields.location')} disabled={disabled} {...location} />
       <View className="flex-row flex-wrap gap-3">
-        <DateField
-          label={t('fields.date')}
-          disabled={disabled}
-          className={half}
-          {...form.day('date', { required: true })}
-        />
+        <DateField label={t('fields.date')} disabled={disabled} className={half} required {...date} />
         <TextField
           label={t('fields.inspector')}
           autoCapitalize="words"
           disabled={disabled}
           className={half}
-          {...form.text('inspector')}
+          {...inspector}
         />
       </View>
     </Card>

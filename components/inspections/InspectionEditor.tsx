@@ -8,6 +8,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useExportAhead } from '@/components/export/useExportAhead';
 import { TemplatePicker } from '@/components/library/TemplatePicker';
 import { NotFound } from '@/components/navigation/NotFound';
 import { Button, IconButton } from '@/components/ui/Button';
@@ -47,6 +48,8 @@ function Editor({ id, client }: { id: string; client: Client }): ReactElement {
   const signed = isSigned(data, id);
   const editable = !signed && !readOnly;
   const home = `/clients/${client.id}` as const;
+
+  useExportAhead(id, signed);
 
   const form = useAutosave<Details>({
     entity: 'inspection',

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DateFieldProps } from '@/components/ui/DateField';
 import { errorText } from '@/components/ui/errors';
@@ -117,8 +117,10 @@ export function useAutosave<V extends object>({ entity, id, stored, blank, save 
     return written && !badDay;
   }
 
-  const leave = useEffectEvent(() => void (failure || flush()));
-  useEffect(() => () => leave(), []);
+  // Leaving stores what is still held back. Input whose write failed has been given up by then.
+  const onLeave = useRef<() => unknown>(undefined);
+  useEffect(() => void (onLeave.current = failure ? undefined : flush));
+  useEffect(() => () => void onLeave.current?.(), []);
 
   const values = { ...held, ...unsaved };
   const errorAt = (field: keyof V) =>

@@ -17,10 +17,10 @@ import type { Photo } from '@/domain/records';
 import { useDataset } from '@/hooks/useDataset';
 import { hasCamera, pickImages } from '@/services/media/pick';
 import { MediaError, type ImageSource, type PhotoTarget } from '@/services/media/picked';
+import { attachPhotos } from './attachPhotos';
 import { PhotoViewer } from './PhotoViewer';
 import { Thumbnail } from './Thumbnail';
 import { UploadState } from './UploadState';
-import { useAttach } from './useAttach';
 
 const TILE = 96;
 
@@ -32,7 +32,6 @@ export function FindingPhotos({
   const { t } = useTranslation();
   const data = useDataset();
   const run = useAction();
-  const attach = useAttach();
   const [preparing, setPreparing] = useState(0);
   const [cameraDenied, setCameraDenied] = useState(false);
   const [viewing, setViewing] = useState<number>();
@@ -52,7 +51,7 @@ export function FindingPhotos({
       const files = await pickImages(source, room, target);
       setCameraDenied(false);
       count(files.length);
-      await attach(target, files, () => count(-1));
+      await attachPhotos(target, files, () => count(-1));
     } catch (error) {
       if (!(error instanceof MediaError && error.code === 'cameraDenied')) throw error;
       setCameraDenied(true);

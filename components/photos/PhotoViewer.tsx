@@ -20,7 +20,14 @@ function LargePhoto({ photo, label }: { photo: Photo; label: string }): ReactEle
   const small = useFileUri(printKeyOf(photo));
   const uri = useFileUri(photo.remoteKey ?? undefined) ?? small;
   return uri ? (
-    <Image source={{ uri }} alt={label} contentFit="contain" cachePolicy="none" style={{ flex: 1 }} />
+    <Image
+      source={{ uri }}
+      accessible
+      accessibilityLabel={label}
+      contentFit="contain"
+      cachePolicy="none"
+      style={{ flex: 1 }}
+    />
   ) : (
     <View className="flex-1 justify-center p-6">
       <Text className="text-center text-white">{t('photos.missing')}</Text>

@@ -23,7 +23,12 @@ export function Thumbnail({ fileKey, size = 56 }: Props): ReactElement {
       style={{ width: size, height: size }}
     >
       {uri ? (
-        <Image source={{ uri }} alt="" cachePolicy="memory" style={{ width: size, height: size }} />
+        <Image
+          source={{ uri }}
+          accessibilityLabel=""
+          cachePolicy="memory"
+          style={{ width: size, height: size }}
+        />
       ) : (
         <Icon icon={fileKey ? CloudDownload : ImageOff} size={20} color={colors.ink.muted} />
       )}

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import Pad from 'signature_pad';
 import { colors } from '@/config/theme';
 import { PEN, type InkProps } from './pad';
@@ -6,14 +6,15 @@ import { PEN, type InkProps } from './pad';
 /** The surface that takes the pen. The library keeps touches on it from scrolling the page. */
 export function Ink({ width, height, onStrokes }: InkProps): ReactElement {
   const canvas = useRef<HTMLCanvasElement>(null);
-  const report = useEffectEvent(onStrokes);
+  const report = useRef(onStrokes);
+  useEffect(() => void (report.current = onStrokes));
   useEffect(() => {
     const element = canvas.current!;
     element.width = width * devicePixelRatio;
     element.height = height * devicePixelRatio;
     element.getContext('2d')!.scale(devicePixelRatio, devicePixelRatio);
     const pad = new Pad(element, { ...PEN, throttle: 0, penColor: colors.brand.dark });
-    pad.addEventListener('endStroke', () => report(pad.toData()));
+    pad.addEventListener('endStroke', () => report.current(pad.toData()));
     return () => pad.off();
   }, [width, height]);
   return <canvas ref={canvas} style={{ width, height, position: 'relative', cursor: 'crosshair' }} />;

@@ -3,6 +3,7 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useExportAhead } from '@/components/export/useExportAhead';
 import { InspectionSteps } from '@/components/inspections/InspectionSteps';
 import { SealNotices } from '@/components/inspections/SealNotices';
 import { Button } from '@/components/ui/Button';
@@ -18,6 +19,7 @@ export function LockedReport({ seal }: { seal: Seal }): ReactElement {
   const { t } = useTranslation();
   const { inspectionId, bodyKey, fingerprint } = seal;
   const [report, setReport] = useState<Report>();
+  useExportAhead(inspectionId, true);
   useEffect(() => {
     fetchFile(bodyKey).then(
       (body) => body && setReport(sealedReport(new TextDecoder().decode(body), fingerprint)),
