@@ -1,18 +1,37 @@
-import {
-  CompiledQuery,
-  SqliteDialect,
-  SqliteDriver,
-  type DatabaseConnection,
-  type Dialect,
-  type SqliteDialectConfig,
-} from 'kysely';
+import { SqliteDialect, type Dialect, type SqliteStatement } from 'kysely';
 import Database from 'libsql';
 
-/** Takes the write lock at once. A transaction that asks for it midway fails instead of waiting. */
-class ImmediateDriver extends SqliteDriver {
-  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+/**
+ * Every write first takes the write lock, and does so through `exec`. A transaction that asks for the lock
+ * midway fails instead of waiting. And libsql leaves a prepared statement open when its wait times out,
+ * after which nothing on the connection is committed, even though later writes report success.
+ */
+function prepare(database: Database.Database, sql: string): SqliteStatement {
+  const lock = (): unknown => database.exec('begin immediate');
+  const statement = database.prepare(sql);
+
+  function locked<T>(step: () => T): T {
+    if (database.inTransaction || !/^(insert|update|delete)\b/i.test(sql)) return step();
+    lock();
+    try {
+      const result = step();
+      database.exec('commit');
+      return result;
+    } finally {
+      if (database.inTransaction) database.exec('rollback');
+    }
   }
+
+  return {
+    reader: statement.reader,
+    iterate: (values) => statement.iterate(values),
+    all: (values) => locked(() => statement.all(values)),
+    run(values) {
+      if (sql !== 'begin') return locked(() => statement.run(values));
+      lock();
+      return { changes: 0, lastInsertRowid: 0 };
+    },
+  };
 }
 
 export function sqliteDialect(file: string): Dialect {
@@ -23,6 +42,13 @@ export function sqliteDialect(file: string): Dialect {
     pragma synchronous = FULL;
     pragma foreign_keys = ON;
   `);
-  const config: SqliteDialectConfig = { database };
-  return Object.assign(new SqliteDialect(config), { createDriver: () => new ImmediateDriver(config) });
+  return new SqliteDialect({
+    database: {
+      prepare: (sql) => prepare(database, sql),
+      close: () => database.close(),
+      get inTransaction() {
+        return database.inTransaction;
+      },
+    },
+  });
 }
