@@ -10,11 +10,13 @@ const letters = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 const english = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
 const codes = letters
   .flatMap((first) => letters.map((second) => first + second))
-  .filter((code) => english.of(code) && !OTHERS.includes(code) && new Intl.Locale(`und-${code}`).region === code);
+  .filter(
+    (code) => english.of(code) && !OTHERS.includes(code) && new Intl.Locale(`und-${code}`).region === code,
+  );
 
 const countries = Object.keys(languages).map((language) => {
-  const names = new Intl.DisplayNames(language, { type: 'region' });
-  return `"${language}":${JSON.stringify(codes.map((code) => names.of(code)))}`;
+  const names = new Intl.DisplayNames(language, { type: 'region', fallback: 'none' });
+  return `"${language}":${JSON.stringify(codes.map((code) => names.of(code) ?? english.of(code)))}`;
 });
 
 writeFileSync(

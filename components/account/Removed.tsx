@@ -21,6 +21,7 @@ export function Removed(): ReactElement {
   const { waiting, rejected, uploading, failedUploads, unsent } = useSync();
   const files = [...uploading, ...failedUploads].map(({ id }) => id);
   const inspections = inspectionsWith(data, [...waiting, ...rejected], files);
+  const clientName = (id: string) => data.get('client', id)?.name;
   return (
     <Page
       title={t('menu.team')}
@@ -43,7 +44,7 @@ export function Removed(): ReactElement {
               key={id}
               first={index === 0}
               title={title || t('common.untitled')}
-              subtitle={[data.get('client', clientId)?.name, format.day(date)].filter(Boolean).join(' · ')}
+              subtitle={[clientName(clientId), format.day(date)].filter(Boolean).join(' · ')}
               actions={
                 <Button
                   label={t('inspection.export')}

@@ -1,5 +1,5 @@
 import { DrawerActions } from '@react-navigation/native';
-import { Stack, useFocusEffect, useNavigation, usePathname } from 'expo-router';
+import { Stack, useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
 import { useSession } from '@/hooks/useSession';
 
@@ -13,19 +13,18 @@ function ToWorkspace(): null {
   return null;
 }
 
+function Gate({ name, children }: { name: string; children: ReactElement }): ReactElement | null {
+  const phase = useSession((session) => session.phase);
+  if (phase === 'starting') return null;
+  return phase === 'signedOut' || name === 'reset-password' ? children : <ToWorkspace />;
+}
+
 /** The screens before the sign-in. A reset link opens whoever is signed in. */
 export function Entrance(): ReactElement {
-  const phase = useSession((session) => session.phase);
-  const resetting = usePathname() === '/reset-password';
   return (
-    <>
-      {phase !== 'starting' && phase !== 'signedOut' && !resetting && <ToWorkspace />}
-      <Stack
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ route, children }) => (
-          <>{(phase === 'signedOut' || route.name === 'reset-password') && children}</>
-        )}
-      />
-    </>
+    <Stack
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => <Gate name={route.name}>{children}</Gate>}
+    />
   );
 }

@@ -13,6 +13,8 @@ interface Props {
   current: number;
 }
 
+const STEP = 'min-h-11 min-w-11 shrink flex-row items-center justify-center gap-2 rounded-lg px-1';
+
 /** Numbered circles with connectors. Phones have room to name the current step only, past three. */
 export function Steps({ steps, current }: Props): ReactElement {
   const crowded = useWidth().phone && steps.length > 3;
@@ -45,7 +47,6 @@ export function Steps({ steps, current }: Props): ReactElement {
             )}
           </>
         );
-        const box = 'min-h-11 min-w-11 shrink flex-row items-center justify-center gap-2 rounded-lg px-1';
         return (
           <View
             key={label}
@@ -61,12 +62,12 @@ export function Steps({ steps, current }: Props): ReactElement {
                 role="button"
                 aria-label={name}
                 onPress={onPress}
-                className={`${box} hover:bg-brand-tint active:bg-brand-edge`}
+                className={`${STEP} hover:bg-brand-tint active:bg-brand-edge`}
               >
                 {content}
               </Pressable>
             ) : (
-              <View className={box}>{content}</View>
+              <View className={STEP}>{content}</View>
             )}
           </View>
         );

@@ -1,4 +1,5 @@
 /// <reference lib="dom.iterable" />
+/* eslint-disable @typescript-eslint/no-require-imports -- Metro loads assets through require. */
 import { Asset } from 'expo-asset';
 
 /** Where ranges overlap, the browser tries the later one first. Other scripts use the system's fonts. */

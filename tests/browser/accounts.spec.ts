@@ -1,0 +1,358 @@
+import { existsSync, readFileSync } from 'node:fs';
+import type { Page } from '@playwright/test';
+import en from '@/locales/en';
+import { PASSWORD } from '../server/support';
+import { seedInspection } from '../support/inspection';
+import { expect, expectAccessible, openAs, PHONE, pullAll, pushAll, test, upsert } from './support';
+
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const field = (page: Page, name: string) => page.getByLabel(name, { exact: true }).filter({ visible: true });
+const heading = (page: Page, name: string) => page.getByRole('heading', { name, level: 1 });
+const inDialog = (page: Page, name: string) =>
+  page.getByRole('dialog').last().getByRole('button', { name, exact: true });
+
+async function signIn(page: Page, email: string, password = PASSWORD, texts = en) {
+  await field(page, texts.fields.email).fill(email);
+  await field(page, texts.entrance.password).fill(password);
+  await button(page, texts.entrance.signIn).click();
+}
+
+async function downloadName(page: Page) {
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Download').click()]);
+  return download.suggestedFilename();
+}
+
+test('check 11: a valid code joins the team; an invalid one makes no account', async ({
+  page,
+  server,
+  account,
+}) => {
+  await seedInspection(account);
+  const { inviteCode } = (await account.get('/team')).body.team;
+  await page.setViewportSize(PHONE);
+  await page.goto('/');
+  await expect(heading(page, 'Sign in')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Sign up').click();
+  await expect(heading(page, 'Sign up')).toBeVisible();
+  await field(page, 'E-mail').fill('not an address');
+  await field(page, 'Password').fill('short');
+  await button(page, 'Sign up').click();
+  await expect(page.getByRole('alert')).toHaveText([en.errors.email, 'Use at least 8 characters.']);
+
+  await field(page, 'Name').fill('Mia Member');
+  await field(page, 'E-mail').fill(' Mia@Example.com ');
+  await field(page, 'Password').fill(PASSWORD);
+  await field(page, 'Country').selectOption({ label: 'Finland' });
+  await field(page, 'Invitation code').fill('WRONG123');
+  await button(page, 'Sign up').click();
+  await expect(page.getByRole('alert')).toHaveText('Code not valid');
+  await expectAccessible(page);
+  const login = () => server.stranger.post('/auth/login', { email: 'mia@example.com', password: PASSWORD });
+  expect((await login()).status).toBe(401);
+
+  await field(page, 'Invitation code').fill(` ${inviteCode.toLowerCase()} `);
+  await button(page, 'Sign up').click();
+  await expect(page.getByText('Alpha Foods').first()).toBeVisible();
+  expect((await login()).body.user).toMatchObject({
+    teamId: account.user.teamId,
+    role: 'member',
+    country: 'FI',
+  });
+
+  await button(page, 'Menu').click();
+  await expectAccessible(page);
+  await page.getByRole('link', { name: 'Team' }).click();
+  await expect(page.getByText('mia@example.com')).toBeVisible();
+  await expect(page.getByText('Invitation code')).toHaveCount(0);
+  await expect(page.getByRole('button', { name: /^Remove/ })).toHaveCount(0);
+  await page.goBack();
+  await expect(page.getByText('Alpha Foods').first()).toBeVisible();
+
+  await button(page, 'Menu').click();
+  await button(page, 'Sign out').click();
+  await inDialog(page, 'Sign out').click();
+  await expect(page).toHaveURL('/sign-in');
+  await signIn(page, 'MIA@example.com ');
+  await expect(page.getByText('Alpha Foods').first()).toBeVisible();
+  await expect(page.getByRole('navigation')).toBeHidden();
+});
+
+for (const language of ['en', 'de', 'ar']) {
+  test(`a password is reset in the app's language: ${language}`, async ({ page, server, account }) => {
+    const file = `locales/${language}.json`;
+    const texts: typeof en = existsSync(file) ? JSON.parse(readFileSync(file, 'utf8')) : en;
+    await page.goto('/sign-in');
+    await field(page, 'Language').selectOption(language);
+    await expect(page.locator('html')).toHaveAttribute('lang', language);
+    await page.reload();
+    await button(page, texts.entrance.forgot).click();
+    await expect(heading(page, texts.resetMail.subject)).toBeVisible();
+    await field(page, texts.fields.email).fill(account.user.email);
+    await button(page, texts.entrance.sendLink).click();
+    await expect(page.getByText(texts.entrance.linkSent)).toBeVisible();
+    await expectAccessible(page);
+    await expect
+      .poll(() => server.mails.map((mail) => mail.subject))
+      .toEqual([expect.stringContaining(texts.resetMail.subject)]);
+
+    // The link opens in a browser that has never chosen a language.
+    const [link] = server.mails[0].text.match(/http\S+/);
+    await page.evaluate(() => localStorage.clear());
+    await page.goto(link);
+    await expect(heading(page, texts.entrance.newPassword)).toBeVisible();
+    await expect(page.locator('html')).toHaveAttribute('lang', language);
+    await expect(page.locator('html')).toHaveAttribute('dir', language === 'ar' ? 'rtl' : 'ltr');
+    await expectAccessible(page);
+    await field(page, texts.entrance.password).fill('a brand new password');
+    await button(page, texts.common.save).click();
+    await expect(page.getByText(texts.entrance.passwordChanged)).toBeVisible();
+
+    await page.reload();
+    await field(page, texts.entrance.password).fill('yet another password');
+    await button(page, texts.common.save).click();
+    await expect(page.getByText(texts.serverErrors.resetLink)).toBeVisible();
+
+    await page.goto('/sign-in');
+    await signIn(page, account.user.email);
+    await expect(page.getByText(en.serverErrors.credentials)).toBeVisible();
+    await signIn(page, account.user.email, 'a brand new password');
+    await expect(page.getByRole('link', { name: 'Account: Inspector' })).toBeVisible();
+    await page.goto(link);
+    await expect(field(page, texts.entrance.password)).toBeVisible();
+  });
+}
+
+test('the owner renews and switches off the code, and removes a member', async ({
+  page,
+  server,
+  account,
+}) => {
+  const member = await server.join(account, { name: 'Mia Member' });
+  const team = async () => (await account.get('/team')).body.team;
+  const first = (await team()).inviteCode;
+  await page.goto('/settings/team');
+  await signIn(page, account.user.email);
+  await expect(page).toHaveURL('/settings/team');
+  await expect(page).toHaveTitle('Team · On Site Inspection Report');
+  await expect(page.getByText(first)).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'New code').click();
+  await expect(page.getByText(first)).toHaveCount(0);
+  await expect(page.getByText((await team()).inviteCode)).toBeVisible();
+  await button(page, 'Switch off').click();
+  await expect(page.getByText(en.team.codeOff)).toBeVisible();
+  expect((await team()).inviteCodeActive).toBe(false);
+
+  await button(page, 'Remove Mia Member').click();
+  await expect(inDialog(page, 'Remove')).toBeVisible();
+  await expectAccessible(page);
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Remove Mia Member')).toBeFocused();
+  await page.keyboard.press('Enter');
+  await inDialog(page, 'Remove').click();
+  await expect(page.getByText('Mia Member')).toHaveCount(0);
+  expect((await member.get('/team')).status).toBe(401);
+
+  // Opened by a link, the screen has no history to go back through.
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL('/settings');
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose logo').click();
+  await (await chooser).setFiles('assets/icon.png');
+  await expect(page.getByRole('img', { name: 'Logo' })).toBeVisible();
+  await expect.poll(() => pullAll(account, 'company')).toMatchObject([{ logo: { width: 1024 } }]);
+  await expectAccessible(page);
+
+  await page.goto('/sign-in');
+  await expect(heading(page, 'Control panel')).toBeVisible();
+  await page.goto('/no/such/page');
+  await expect(heading(page, 'Not found')).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('settings change offline, and unsent work outlasts a 401 and a sign-out', async ({
+  page,
+  server,
+  account,
+}) => {
+  await openAs(page, account, `${server.url}/settings`);
+  await expect(page.getByRole('link', { name: 'Sync: Synced' })).toBeVisible();
+  await field(page, 'Company').fill('North Audit');
+  await expect(button(page, 'Save')).toBeVisible();
+  await expectAccessible(page);
+  await page.reload();
+  await expect(field(page, 'Company')).toHaveValue('North Audit');
+
+  server.setFault(500);
+  await field(page, 'Name').fill('Ida Inspector');
+  await field(page, 'Country').selectOption({ label: 'Norway' });
+  await field(page, 'Time zone').selectOption('Europe/Oslo');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Save')).toHaveCount(0);
+  await button(page, 'Draw signature').click();
+  await inDialog(page, 'Save').click();
+  await expect(page.getByText(en.errors.signatureEmpty)).toBeVisible();
+  const pad = await page.getByLabel('Signature pad').boundingBox();
+  await page.mouse.move(pad.x + 30, pad.y + 120);
+  await page.mouse.down();
+  for (let step = 1; step < 7; step++)
+    await page.mouse.move(pad.x + 30 + step * 40, pad.y + (step % 2 ? 40 : 130), { steps: 4 });
+  await page.mouse.up();
+  await inDialog(page, 'Save').click();
+  await expect(page.getByRole('img', { name: 'Signature', exact: true })).toBeVisible();
+
+  await page.getByRole('link', { name: 'Sync: Sync problem' }).click();
+  await expect(page.getByRole('heading', { name: 'Not sent yet' })).toBeVisible();
+  await expectAccessible(page);
+  server.setFault(401);
+  await expect(page.getByText(en.serverErrors.signedOut)).toBeVisible();
+  server.setFault(500);
+  await signIn(page, account.user.email);
+  await expect(page).toHaveURL('/settings/sync');
+
+  await button(page, 'Sign out').click();
+  await expect(page.getByText('1 change has not reached the server yet.')).toBeVisible();
+  await expectAccessible(page);
+  await inDialog(page, 'Sign out').click();
+  await expect(heading(page, 'Sign in')).toBeVisible();
+  await expect(page.getByText(en.serverErrors.signedOut)).toHaveCount(0);
+  server.setFault('none');
+  await signIn(page, account.user.email);
+  await expect(page).toHaveURL('/');
+  await expect.poll(() => pullAll(account, 'company')).toMatchObject([{ name: 'North Audit' }]);
+  await expect
+    .poll(async () => (await account.get('/me')).body.user)
+    .toMatchObject({
+      name: 'Ida Inspector',
+      country: 'NO',
+      timeZone: 'Europe/Oslo',
+      signature: expect.stringMatching(/^M/),
+    });
+
+  await button(page, 'Sign out').click();
+  await page.getByRole('checkbox', { name: en.signOut.removeData }).click();
+  await inDialog(page, 'Sign out').click();
+  await expect.poll(() => page.evaluate(() => indexedDB.databases())).toEqual([]);
+  await expect(field(page, 'E-mail')).toHaveValue('');
+});
+
+test('a removed member is told why, and can export unsent work before it is cleared', async ({
+  page,
+  server,
+  account,
+}) => {
+  const { path } = await seedInspection(account);
+  const member = await server.join(account);
+  server.setFault(500, /push/);
+  await openAs(page, member, server.url + path);
+  await button(page, 'Add finding').first().click();
+  await field(page, 'Description').fill('Door seal is torn');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('link', { name: 'Sync: Sync problem' })).toBeVisible();
+
+  await account.delete(`/team/members/${member.user.id}`);
+  server.setFault('none');
+  await expect(page.getByText(en.serverErrors.removed).filter({ visible: true })).toBeVisible();
+  await page.goto('/');
+  await expect(page.getByText(en.serverErrors.removed)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Export').click();
+  expect(await downloadName(page)).toMatch(/Alpha Foods.*Fire safety walk.*\.pdf$/);
+
+  await page.goBack();
+  await button(page, en.signOut.removeData).click();
+  await inDialog(page, 'Remove').click();
+  await expect(heading(page, 'Sign in')).toBeVisible();
+  await expect.poll(() => page.evaluate(() => indexedDB.databases())).toEqual([]);
+});
+
+test('an expired subscription allows exports but no changes, until it is renewed', async ({
+  page,
+  server,
+  account,
+}) => {
+  const { path } = await seedInspection(account, [{ description: 'Door seal is torn' }]);
+  await page.goto('/health');
+  await page.evaluate((team) => localStorage.setItem(`subscription/${team}`, 'expired'), account.user.teamId);
+  await openAs(page, account, `${server.url}${path}/export`);
+  await expect(page.getByText(en.errors.readOnly)).toBeVisible();
+  expect(await downloadName(page)).toMatch(/\.pdf$/);
+
+  await page.goto('/clients/new');
+  await field(page, 'Name').fill('Beta Bakery');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText(en.errors.readOnly);
+  await expectAccessible(page);
+  await button(page, 'Renew').click();
+  await button(page, 'Save').click();
+  await expect
+    .poll(async () => (await pullAll(account, 'client')).map(({ name }) => name))
+    .toContain('Beta Bakery');
+});
+
+test('the sync screen names a refused change and a restored record', async ({ page, server, account }) => {
+  const { clientId } = await seedInspection(account);
+  await page.route('**/sync/push', (route) => {
+    const rejected = route
+      .request()
+      .postDataJSON()
+      .ops.map(({ id }) => ({ id, reason: 'tooLong: name' }));
+    return route.fulfill({ json: { rejected, changes: [] } });
+  });
+  await page.setViewportSize(PHONE);
+  await openAs(page, account, `${server.url}/settings`);
+  await field(page, 'Company').fill('North Audit');
+  await button(page, 'Save').click();
+  await button(page, 'Dismiss').click();
+  await page.getByRole('link', { name: 'Sync: Sync problem' }).click();
+  await expect(page.getByText('A text can have at most 20,000 characters.')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, en.sync.discard).click();
+  await inDialog(page, 'Delete').click();
+  await expect(page.getByRole('link', { name: 'Sync: Synced' })).toBeVisible();
+  await page.unrouteAll();
+
+  // This device deletes the client without having seen a teammate's new inspection.
+  await page.route('**/sync/*', (route) => route.abort());
+  await page.goto(`/clients/${clientId}/edit`);
+  await page.getByRole('button', { name: /^Delete/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Delete/ })
+    .click();
+  await expect(page).toHaveURL('/');
+  await pushAll(account, [upsert('inspection', { clientId, title: 'Unseen', date: '2027-01-07' })]);
+  await page.unrouteAll();
+  await expect(page.getByText(en.sync.returned)).toBeVisible();
+  await button(page, 'Details').click();
+  await expect(page.getByRole('heading', { name: 'Restored' })).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('Arabic mirrors the app and renames the countries', async ({ page, server, account }) => {
+  await openAs(page, account, `${server.url}/settings`);
+  await field(page, 'Language').selectOption('ar');
+  await expect(page.locator('option[value=GB]')).toHaveText('المملكة المتحدة');
+  await expect.poll(async () => (await account.get('/me')).body.user.language).toBe('ar');
+  const menu = page.getByRole('navigation');
+  await expect.poll(async () => (await menu.boundingBox()).x).toBe(1440 - 256);
+  await expectAccessible(page);
+
+  await page.setViewportSize(PHONE);
+  await expect(menu).toBeHidden();
+  const opener = page.getByRole('banner').getByRole('button');
+  expect((await opener.boundingBox()).x).toBeGreaterThan(PHONE.width / 2);
+  await expectAccessible(page);
+  await opener.click();
+  await expect.poll(async () => (await menu.boundingBox())?.x).toBe(PHONE.width - 256);
+});
+
+test('a plain-HTTP address is explained', async ({ page }) => {
+  await page.addInitScript(() => Object.defineProperty(window, 'isSecureContext', { value: false }));
+  await page.goto('/');
+  await expect(page.getByText(en.problem.insecureHint)).toBeVisible();
+  await expectAccessible(page);
+});

@@ -1,0 +1,142 @@
+import { Platform } from 'react-native';
+import { languages } from '@/config/languages';
+import en from '@/locales/en';
+import { syncNow } from '@/services/sync';
+import {
+  device,
+  draw,
+  fill,
+  fireEvent,
+  launch,
+  launchAs,
+  outside,
+  restart,
+  screen,
+  server,
+  setOnline,
+  tap,
+  waitFor,
+} from './support';
+
+const { PASSWORD } = outside<typeof import('../server/support')>('./tests/server/support');
+const { pullAll } = outside<typeof import('../support/push')>('./tests/support/push');
+const { zigzag } = outside<typeof import('../support/inspection')>('./tests/support/inspection');
+
+/** Chooses an option through the system's picker, with the event that its native view sends. */
+async function select(label: string, option: string) {
+  const ios = Platform.OS === 'ios';
+  if (ios) await tap(label);
+  const [picker, index] = await waitFor(() => {
+    const offers = (node) => node.props.items?.findIndex((item) => item.label === option) ?? -1;
+    const found = screen.root.find((node) => typeof node.type === 'string' && offers(node) >= 0);
+    return [found, offers(found)];
+  });
+  const newValue = picker.props.items[index].value;
+  if (!ios) return fireEvent(picker, 'select', { nativeEvent: { position: index } });
+  fireEvent(picker, 'change', { nativeEvent: { newValue, newIndex: index } });
+  await tap('Choose');
+}
+
+test('signing up asks for the server, joins a team by its code and keeps the token in the keychain', async () => {
+  const owner = await server.signUp();
+  const { inviteCode } = (await owner.get('/team')).body.team;
+  await launch('/sign-up');
+  await fill('E-mail', 'Mia@Example.com ');
+  await fill('Password', PASSWORD);
+  await select('Country', 'Finland');
+  await fill('Invitation code', 'WRONG123');
+  await tap('Sign up');
+  await screen.findByText(en.errors.required);
+
+  await fill('Server address', ` ${server.url}/ `);
+  await tap('Sign up');
+  await screen.findByText('Code not valid');
+  await fill('Invitation code', inviteCode.toLowerCase());
+  await tap('Sign up');
+  await screen.findByLabelText('Sync: Synced');
+
+  const { user } = (
+    await server.stranger.post('/auth/login', { email: 'mia@example.com', password: PASSWORD })
+  ).body;
+  expect(user).toMatchObject({ teamId: owner.user.teamId, country: 'FI' });
+  const [token] = device.keychain.values();
+  expect(token).toBeTruthy();
+  expect([...device.storage.values()].join()).not.toContain(token);
+
+  await tap('Menu');
+  await tap('Sign out');
+  await tap('Sign out');
+  expect(await screen.findByLabelText('Server address')).toHaveDisplayValue(server.url);
+  expect(device.keychain.size).toBe(0);
+});
+
+test('settings change offline, outlast a restart and reach the server later', async () => {
+  const account = await launchAs(undefined, '/settings');
+  setOnline(false);
+  await fill('Name', 'Ida Inspector');
+  await fill('Company', 'North Audit');
+  await select('Time zone', 'Europe/Oslo');
+  await tap('Save');
+  await screen.findByLabelText('Sync: Offline · 1 waiting');
+  await tap('Draw signature');
+  await draw(zigzag());
+  await tap('Save');
+  await screen.findByRole('button', { name: 'Remove signature' });
+
+  await restart('/settings');
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Ida Inspector');
+  setOnline(true);
+  await waitFor(async () => {
+    const { user } = (await account.get('/me')).body;
+    expect(user).toMatchObject({
+      name: 'Ida Inspector',
+      timeZone: 'Europe/Oslo',
+      signature: expect.stringMatching(/^M/),
+    });
+  });
+  expect(await pullAll(account, 'company')).toMatchObject([{ name: 'North Audit' }]);
+});
+
+test('the owner sees the code and removes a member; the member is told why', async () => {
+  const owner = await server.signUp();
+  const other = await server.join(owner, { name: 'Otto Other' });
+  await launchAs(owner, '/settings/team');
+  await screen.findByText((await owner.get('/team')).body.team.inviteCode);
+  await tap('Remove Otto Other');
+  await tap('Remove');
+  await waitFor(() => expect(screen.queryByText('Otto Other')).toBeNull());
+  expect((await other.get('/me')).status).toBe(401);
+
+  const member = await launchAs(await server.join(owner), '/settings/team');
+  await screen.findByText(member.user.email, { exact: true });
+  expect(screen.queryByText('Invitation code')).toBeNull();
+  await owner.delete(`/team/members/${member.user.id}`);
+  await syncNow();
+  await screen.findByText(en.serverErrors.removed);
+  await tap(en.signOut.removeData);
+  await screen.findByRole('button', { name: 'Sign in' });
+  await waitFor(() => expect([...device.storage.keys()].join()).not.toContain(member.user.id));
+});
+
+test("the device's language is the default, and Arabic mirrors the app without a restart", async () => {
+  const direction = () =>
+    screen.root.find((node) => node.type === 'View' && node.props.style?.direction).props.style.direction;
+  device.locale = { languageTag: 'he-IL', languageCode: 'he', regionCode: 'IL' };
+  await launch('/sign-in');
+  await waitFor(() => expect(direction()).toBe('rtl'));
+
+  device.locale = { languageTag: 'sw-KE', languageCode: 'sw', regionCode: 'KE' };
+  await restart('/sign-in');
+  expect(direction()).toBe('ltr');
+  await select('Language', 'العربية');
+  await waitFor(() => expect(direction()).toBe('rtl'));
+  await restart('/sign-in');
+  expect(direction()).toBe('rtl');
+});
+
+test('plural rules come from the polyfill, for every language', () => {
+  expect(Intl.PluralRules).toHaveProperty('polyfilled', true);
+  const codes = Object.keys(languages);
+  expect(Intl.PluralRules.supportedLocalesOf(codes)).toEqual(codes);
+  expect([1, 3, 5].map((count) => new Intl.PluralRules('pl').select(count))).toEqual(['one', 'few', 'many']);
+});
