@@ -8,6 +8,8 @@ const type = (fontSize, lineHeight, fontWeight, color = colors.ink.DEFAULT) => (
   lineHeight: `${lineHeight / 16}rem`,
   fontWeight,
   color,
+  // Lets a long word break in a row, as it does on phones.
+  ...(web && { minWidth: '0' }),
   // Text starts at the app's side whatever its own script. Phones mirror `left` by themselves.
   textAlign: web ? 'var(--start)' : 'left',
 });
@@ -30,6 +32,7 @@ const page = {
   html: { '--start': 'left', '--ring': colors.brand.DEFAULT, WebkitFontSmoothing: 'antialiased' },
   'html[dir=rtl]': { '--start': 'right' },
   '[role=banner]': { '--ring': colors.card },
+  'input::placeholder, textarea::placeholder': { color: colors.ink.muted },
   ':focus-visible': { outline: '2px solid var(--ring)', outlineOffset: '2px' },
   ':is(input, textarea, select, [role=tab], [role=row], .ring-inside):focus-visible': {
     outlineOffset: '-2px',

@@ -1,7 +1,7 @@
 import { useCallback, useEffect } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { isSame } from '@/domain/merge';
-import { getLocal, setLocal } from '@/services/store';
+import { getLocal, setLocal, updateLocal } from '@/services/store';
 
 /**
  * Keeps the fields that the user has changed on this device as they type, and puts them back when the
@@ -17,16 +17,22 @@ export function useFormDraft<Values extends FieldValues, Output>(
     for (const [field, value] of Object.entries(getLocal<Values>(name) ?? {})) {
       setValue(field as Path<Values>, value, { shouldDirty: true });
     }
+    // Keystrokes that come while a write waits for its turn go into that write.
+    let waiting: [string, unknown][] | undefined;
+    const take = () => {
+      const fields = waiting ?? [];
+      waiting = undefined;
+      return fields.length > 0 ? Object.fromEntries(fields) : undefined;
+    };
     return subscribe({
       formState: { values: true },
       callback: ({ name: changed, values, defaultValues }) => {
         // A reset names no field.
         if (!changed) return;
-        const draft = Object.entries(values).filter(
-          ([field, value]) => !isSame(value, defaultValues?.[field]),
-        );
-        // The form still holds the input, and saving it reports a storage failure.
-        setLocal(name, draft.length > 0 ? Object.fromEntries(draft) : undefined).catch(() => undefined);
+        const queued = waiting !== undefined;
+        waiting = Object.entries(values).filter(([field, value]) => !isSame(value, defaultValues?.[field]));
+        // After a failure the form still holds the input, and saving it reports the cause.
+        if (!queued) updateLocal(name, take).catch(() => (waiting = undefined));
       },
     });
   }, [name, setValue, subscribe]);

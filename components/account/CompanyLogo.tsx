@@ -36,7 +36,6 @@ export function CompanyLogo({ logoKey }: { logoKey: string | undefined }): React
         {!!uri && (
           <Image
             source={{ uri }}
-            alt={t('settings.logo')}
             accessibilityLabel={t('settings.logo')}
             contentFit="contain"
             style={{ width: 96, height: 44 }}

@@ -43,7 +43,7 @@ export function Button(props: ButtonProps): ReactElement {
   return (
     <Pressable
       role="button"
-      aria-label={props['aria-label'] ?? label}
+      aria-label={props['aria-label']}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}

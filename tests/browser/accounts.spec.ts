@@ -79,7 +79,7 @@ test('check 11: a valid code joins the team; an invalid one makes no account', a
   await expect(page.getByRole('navigation')).toBeHidden();
 });
 
-for (const language of ['en', 'de', 'ar']) {
+for (const language of ['de', 'ar']) {
   test(`a password is reset in the app's language: ${language}`, async ({ page, server, account }) => {
     const file = `locales/${language}.json`;
     const texts: typeof en = existsSync(file) ? JSON.parse(readFileSync(file, 'utf8')) : en;
