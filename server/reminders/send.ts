@@ -18,13 +18,16 @@ const LEASE = 10 * 60_000;
 /** What one mail's reminders have in common. */
 export type Envelope = Pick<ReminderRow, 'team_id' | 'client_id' | 'recipient' | 'message_id'>;
 
-export const dueEnvelopes = (db: Db, now: Instant): Promise<Envelope[]> =>
-  db
+/** Longest waiting first. With `distinct`, SQLite would read the whole table instead of the index of times. */
+export async function dueEnvelopes(db: Db, now: Instant): Promise<Envelope[]> {
+  const rows = await db
     .selectFrom('reminders')
     .select(['team_id', 'client_id', 'recipient', 'message_id'])
-    .distinct()
     .where('send_at', '<=', now)
+    .orderBy('send_at')
     .execute();
+  return [...new Map(rows.map((row) => [JSON.stringify(row), row])).values()];
+}
 
 const inEnvelope = (db: Db, { team_id, client_id, recipient, message_id }: Envelope) =>
   db
