@@ -1,0 +1,74 @@
+import { dayOf, plusDays } from '@/domain/dates';
+import { WORD_TYPE } from '@/domain/wordRequest';
+import { clientStatus } from '@/domain/status';
+import { exportCsv } from '@/services/export/items';
+import { dataset } from '@/services/store';
+import { device, go, launchAs, outside, restart, screen, server, setOnline, tap, waitFor } from './support';
+
+const { readDocx } = outside<typeof import('../support/docx')>('./tests/support/docx');
+const { seedInspection } = outside<typeof import('../support/inspection')>('./tests/support/inspection');
+const { pushAll, upsert } = outside<typeof import('../support/push')>('./tests/support/push');
+
+const today = dayOf(new Date());
+const textOf = (index: number) => Buffer.from(device.shared[index]!.bytes).toString();
+
+async function seed() {
+  const account = await server.signUp();
+  const findings = [{ description: 'Tür klemmt', deadline: '2031-03-01' }];
+  return { account, ...(await seedInspection(account, findings)) };
+}
+
+test('acceptance check 6: a deadline is shared offline, or saved where nothing can be shared', async () => {
+  const { account, clientId, findings } = await seed();
+  await launchAs(account, `/findings/${findings[0]!.id}`);
+  setOnline(false);
+  await tap('Add deadline to calendar');
+  await waitFor(() => expect(device.shared).toHaveLength(1));
+  device.sharingAvailable = false;
+  await tap('Add deadline to calendar');
+  await screen.findByText('Saved');
+
+  const file = { name: 'Alpha Foods - Tür klemmt - 2031-03-01.ics', mimeType: 'text/calendar' };
+  expect(device.shared).toMatchObject([file, { name: file.name }]);
+  expect(textOf(1)).toMatch(/BEGIN:VEVENT[^]*DTSTART;VALUE=DATE:20310301[^]*SUMMARY:Tür klemmt/);
+
+  Object.assign(device.locale, { decimalSeparator: ',' });
+  await exportCsv(dataset(), clientStatus(dataset(), clientId, today).items);
+  expect(textOf(2)).toMatch(/^\uFEFF"Client";[^]*"Tür klemmt";"Open";"2031-03-01"/);
+});
+
+test('Word asked for offline survives a restart and is offered on another screen', async () => {
+  const { account, path } = await seed();
+  await launchAs(account, `${path}/export`);
+  setOnline(false);
+  await tap('Export as Word');
+  await screen.findByText('Will export when online.');
+  await restart('/');
+  setOnline(true);
+  await tap(/^Share: /);
+
+  await waitFor(() => expect(screen.queryByText(/is ready/)).toBeNull());
+  const name = 'Alpha Foods - Fire safety walk - 2027-01-06.docx';
+  expect(device.shared).toMatchObject([{ name, mimeType: WORD_TYPE }]);
+  expect((await readDocx(Buffer.from(device.shared[0]!.bytes))).paragraphs).toContain('Tür klemmt');
+});
+
+test('acceptance checks 8 and 9: an item shows its next reminder, offline too, and an unreachable client', async () => {
+  const account = await server.signUp();
+  const client = upsert('client', { name: 'Alpha Foods', reminderTo: 'both' });
+  const document = upsert('document', {
+    clientId: client.entityId,
+    title: 'Permit',
+    expiresOn: plusDays(today, 90),
+  });
+  await pushAll(account, [client, document]);
+  await launchAs(account);
+  go(`/documents/${document.entityId}`);
+  const next = new RegExp(`^Next reminder: .*, to ${account.user.email}$`);
+  await screen.findByText(next);
+
+  setOnline(false);
+  await restart(`/documents/${document.entityId}`);
+  expect(await screen.findByText(next)).toBeOnTheScreen();
+  expect(screen.getByText(/no valid e-mail address/)).toBeOnTheScreen();
+});
