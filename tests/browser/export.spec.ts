@@ -1,15 +1,19 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { readPdf } from '../support/pdf';
+import { cameraPhoto, cornersOf, UPRIGHT } from '../support/photos';
 import { samplePhoto, seedInspection, seedPlan } from '../support/seedReport';
 import { expect, expectAccessible, openAs, PHONE, pushAll, test, upsert } from './support';
+import { button, choosePhotos, exportPdf, field } from './support/recording';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+async function save(page: Page) {
+  const [file] = await Promise.all([page.waitForEvent('download'), button(page, 'Download').click()]);
+  return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
+}
 
 async function download(page: Page) {
-  const [file] = await Promise.all([page.waitForEvent('download'), button(page, 'Download').click()]);
-  const bytes = await readFile(await file.path());
-  return { name: file.suggestedFilename(), bytes, ...(await readPdf(bytes)) };
+  const file = await save(page);
+  return { ...file, ...(await readPdf(file.bytes)) };
 }
 
 /** Whether the preview has drawn anything dark on the first page. */
@@ -37,7 +41,7 @@ test.describe('with the network cut', () => {
     const seeded = await seedInspection(account, { findings, photos, signers: ['Ines Roth', 'Tom Baker'] });
     const address = `${server.url}/inspections/${seeded.inspectionId}/export`;
     await openAs(page, account, address);
-    const before = await download(page);
+    const before = await save(page);
 
     const updatedAt = new Date(Date.now() + 1000).toISOString();
     await pushAll(account, [
@@ -48,7 +52,8 @@ test.describe('with the network cut', () => {
     await expect(page.getByText(/^Omega Drinks - Compliance status/)).toBeVisible();
 
     await network.cut(page);
-    await page.goto(address);
+    await page.goto(address.replace('/export', ''));
+    await button(page, 'Export PDF').click();
     const pdf = await download(page);
     expect(pdf.name).toBe('Alpha Foods - Fire safety walk - 2027-01-06.pdf');
     expect(pdf.bytes.equals(before.bytes)).toBe(true);
@@ -83,19 +88,21 @@ test.describe('on a phone', () => {
 
     await button(page, 'Export anyway').click();
     const lacking = await download(page);
-    expect(lacking.text).toMatch(/1 Mar 2027.*DRAFT.*This photo was not available/);
+    expect(lacking.text).toMatch(/DRAFT.*1 Mar 2027.*This photo was not available/);
     expect(lacking.images).toHaveLength(0);
 
     server.setFault('none');
-    await page.route('**/*.wasm', () => undefined);
-    await page.route('**/media/*', () => undefined);
+    await page.context().route('**/*.wasm', () => undefined);
     await page.reload();
+    await expect(page.getByText(/^May print as empty boxes/)).toBeVisible();
+    await expect(page.getByText(/^Not on this device/)).toBeHidden();
+    await button(page, 'Export anyway').click();
+    await expect(page.getByText('Making the PDF…')).toBeVisible();
     await button(page, 'Cancel').click();
     await expect(page.getByText('The export was cancelled.')).toBeVisible();
 
-    await page.unrouteAll();
-    await page.reload();
-    await expect(page.getByText(/^Not on this device/)).toBeHidden();
+    await page.context().unrouteAll();
+    await button(page, 'Export PDF').click();
     await button(page, 'Export anyway').click();
     expect((await download(page)).images).toHaveLength(1);
     await expect.poll(() => previewShows(page)).toBe(true);
@@ -125,4 +132,33 @@ test.describe('on a phone', () => {
     expect(pdf.text).toMatch(/1 ?Extinguisher.*3 ?Hydrant/);
     expect([...fonts].sort()).toEqual(['noto-sans-hebrew', 'other']);
   });
+});
+
+test("a draft prints its photos upright, and its PDF follows a teammate's edit", async ({
+  page,
+  account,
+  server,
+}) => {
+  const { inspectionId, data } = await seedInspection(account, {
+    findings: [{ description: 'First wording' }],
+  });
+  const [finding] = data.all('finding');
+  await openAs(page, account, `${server.url}/findings/${finding.id}?inspection=${inspectionId}`);
+  await expect(field(page, 'Description')).toHaveValue('First wording');
+  await choosePhotos(
+    page,
+    await Promise.all([1, 2, 3, 4, 5, 6, 7, 8].map((turn) => cameraPhoto(turn, 600, 400))),
+  );
+  await expect(page.getByLabel('Photo 8 of 8').first()).toBeVisible();
+  await button(page, 'Save').click();
+  const { images } = await exportPdf(page);
+  expect(images.map(cornersOf)).toEqual(Array(8).fill(UPRIGHT));
+
+  const updatedAt = new Date(Date.now() + 1000).toISOString();
+  await pushAll(account, [
+    upsert('inspection', { ...data.get('inspection', inspectionId), title: 'Renamed', updatedAt }),
+  ]);
+  await page.evaluate(() => window.dispatchEvent(new Event('online')));
+  await expect(page.getByText('Alpha Foods - Renamed - 2027-01-06.pdf')).toBeVisible();
+  expect((await download(page)).title).toBe('Renamed');
 });

@@ -85,7 +85,7 @@ async function piecesOf(page, declared: string[]) {
   const pieces = [];
   let cluster: { text: string } | undefined;
   for (const item of (await page.getTextContent({ includeMarkedContent: true })).items) {
-    if (item.type === 'beginMarkedContentProps' && item.tag === 'Span' && !item.id)
+    if (item.type === 'beginMarkedContentProps' && item.tag === 'Span' && !item.id && declared.length > 0)
       cluster = { text: declared.shift()! };
     else if (item.type === 'endMarkedContent') cluster = undefined;
     else if (!item.type) {
