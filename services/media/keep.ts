@@ -10,7 +10,8 @@ export type StoredImage = StoredFile & Size & { remoteKey: string; printKey: str
 /** What both browsers and phones can decode. */
 const READABLE = ['jpg', 'png', 'heic', 'webp', 'avif', 'gif', 'bmp'];
 
-function headerOf(bytes: Uint8Array): ImageMeta | undefined {
+/** An image's type and size without decoding it, or undefined if the bytes are no image. */
+export function headerOf(bytes: Uint8Array): ImageMeta | undefined {
   try {
     return imageMeta(bytes);
   } catch {

@@ -1,0 +1,258 @@
+import { Linking, Platform } from 'react-native';
+import { deleteFinding, followUp, saveFinding } from '@/domain/commands/findings';
+import { dayOf, plusDays } from '@/domain/dates';
+import { followUpsOf } from '@/domain/findings';
+import { signatureBox } from '@/domain/signatureShape';
+import { dataset, perform } from '@/services/store';
+import { syncNow } from '@/services/sync';
+import { zigzag } from '../support/inspection';
+import {
+  chooseDay,
+  device,
+  draw,
+  emptyCache,
+  fill,
+  go,
+  launchAs,
+  moveStorageRoot,
+  outside,
+  resizeWindow,
+  restart,
+  screen,
+  server,
+  setOnline,
+  tap,
+  waitFor,
+} from './support';
+
+const photos = outside('./tests/support/photos');
+const { seedInspection } = outside('./tests/support/inspection');
+const { pullAll } = outside('./tests/support/push');
+const { readPdf } = outside('./tests/support/pdf');
+
+const today = dayOf(new Date());
+const willPick = (...files) =>
+  device.picks.push(...files.map(({ name, buffer }) => ({ name, bytes: buffer })));
+const stored = (key: string) => [...device.disk].find(([uri]) => uri.endsWith(key))![1].bytes;
+
+/** The app on a draft inspection with these findings. */
+async function openInspection(findings: object[] = []) {
+  const account = await server.signUp({ name: 'Ines Pector' });
+  const seeded = await seedInspection(account, findings);
+  await launchAs(account, seeded.path);
+  return { account, ...seeded };
+}
+
+/** The files behind the pictures on screen. */
+const shownFiles = () =>
+  screen.root
+    .findAll((node) => node.type === 'Image' && node.props.source?.uri)
+    .map((image) => device.disk.get(image.props.source.uri)?.bytes);
+
+test('acceptance checks 1 to 5, with field cases 1, 2 and 11: from a new client to a signed PDF, offline', async () => {
+  const account = await launchAs();
+
+  // Check 1: a new client has no counts.
+  await tap('New client');
+  await fill('Name', 'Alpha Foods');
+  await tap('Save');
+  await waitFor(() => expect(dataset().all('client')).toHaveLength(1));
+  await restart();
+  await screen.findByRole('button', { name: 'Alpha Foods: 0 overdue, 0 upcoming, 0 open' });
+
+  // Check 2: a finding recorded offline is overdue.
+  setOnline(false);
+  go(`/clients/${dataset().all('client')[0].id}`);
+  await tap('New inspection');
+  await fill('Title', 'Fire safety walk');
+  await tap('Add finding');
+  willPick(await photos.cameraPhoto(6));
+  await tap('Take photo');
+  await screen.findByText('Waiting to upload');
+  await fill('Description', 'Fire door wedged open');
+  await tap('High', 'radio');
+  await fill('Responsible', 'Sam Okafor');
+  await chooseDay('Deadline', plusDays(today, -1));
+  await tap('Save');
+  await screen.findByRole('button', { name: /1\. Fire door wedged open/ });
+  const [{ id, inspectionId }] = dataset().all('finding');
+
+  // Field cases 1 and 2: the photo outlives the cache and a new storage root.
+  emptyCache();
+  moveStorageRoot();
+  await restart();
+  await screen.findByRole('button', { name: 'Alpha Foods: 1 overdue, 0 upcoming, 1 open' });
+  go(`/inspections/${inspectionId}`);
+  await waitFor(() => expect(shownFiles()).toEqual([expect.any(Uint8Array)]));
+
+  // Check 3 and field case 11: four signatures, the device turned during each, and no fifth.
+  await tap('Sign');
+  for (const name of ['Ana', 'Ben', 'Cleo', 'Dev']) {
+    await fill('Name', name);
+    await fill('Role', 'Manager');
+    await draw(zigzag().slice(0, 6));
+    resizeWindow(844, 390);
+    await draw(zigzag().slice(5));
+    resizeWindow(390, 844);
+    await tap('Add signature');
+    await screen.findByText(name);
+  }
+  await tap('Add signature');
+  await screen.findByText('A report can have at most 4 signatures.');
+  await restart(`/inspections/${inspectionId}/sign`);
+  const boxes = dataset()
+    .all('signature')
+    .map(({ svgPath }) => signatureBox(svgPath));
+  expect(boxes).toEqual(Array(4).fill({ x: 30, y: 40, width: 200, height: 100 }));
+  await tap('Lock report');
+
+  // Check 5: the PDF, still offline.
+  await tap('Export PDF');
+  await tap('Share');
+  await waitFor(() => expect(device.shared).toHaveLength(1));
+  const pdf = await readPdf(device.shared[0].bytes);
+  expect(device.shared[0].name).toMatch(new RegExp(`Alpha Foods.*Fire safety walk.*${today}\\.pdf`));
+  for (const text of ['Fire door wedged open', 'Sam Okafor', 'High', 'Ana', 'Dev'])
+    expect(pdf.text).toContain(text);
+  expect(pdf.images.map(photos.cornersOf)).toEqual([photos.UPRIGHT]);
+  expect(pdf.signatures).toBe(4);
+
+  // Check 2 again: the photo uploads on reconnecting.
+  expect(await pullAll(account, 'finding')).toEqual([]);
+  await restart(`/findings/${id}`);
+  setOnline(true);
+  await screen.findByText('Uploaded');
+  const [photo] = await pullAll(account, 'photo');
+  const uploaded = await photos.inspectImage((await account.get(`/media/${photo.remoteKey}`)).bytes);
+  expect(uploaded).toMatchObject({ format: 'jpeg', width: 2048, height: 1365, exif: undefined });
+  expect(await pullAll(account, 'signature')).toHaveLength(4);
+
+  // Check 4: editing is blocked until Reopen, which removes the signatures.
+  await screen.findByText('This report is signed and cannot be changed. Reopen it first.');
+  expect(screen.getByLabelText('Description').props.readOnly).toBe(true);
+  expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
+  await tap('Back');
+  await tap('Reopen');
+  await screen.findByText('Reopen this report?');
+  await tap('Reopen');
+  await screen.findByText('Draft · Alpha Foods');
+  await syncNow();
+  expect([await pullAll(account, 'signature'), await pullAll(account, 'seal')]).toEqual([[], []]);
+}, 180_000);
+
+test('a finding with photo, risk, person and deadline takes 6 taps', async () => {
+  await openInspection([{ description: 'Loose cable', responsible: 'Sam Okafor' }]);
+  willPick(await photos.plainPhoto('red'));
+  const taps = [['Add finding'], ['Take photo'], ['High', 'radio'], ['Sam Okafor'], ['In a week'], ['Save']];
+  for (const [name, role] of taps) await tap(name, role);
+  await waitFor(() =>
+    expect(
+      dataset()
+        .all('finding')
+        .find(({ order }) => order === 2),
+    ).toMatchObject({
+      photoIds: [expect.any(String)],
+      riskLevelId: dataset()
+        .all('riskLevel')
+        .find(({ label }) => label === 'High')!.id,
+      responsible: 'Sam Okafor',
+      deadline: plusDays(today, 7),
+    }),
+  );
+});
+
+test('field case 5: the text is back after the system ends the app, and a pending photo attaches once', async () => {
+  await openInspection();
+  await tap('Add finding');
+  await fill('Description', 'Half a sent');
+  willPick(await photos.plainPhoto('red'));
+  device.endsBehindPicker = true;
+  await tap('Take photo');
+  await waitFor(() => expect(device.picks).toEqual([]));
+
+  await restart();
+  await screen.findByDisplayValue('Half a sent');
+  // Only Android's camera runs apart from the app and can outlive it.
+  const pending = Platform.OS === 'android' ? 1 : 0;
+  await waitFor(() => expect(dataset().all('photo')).toHaveLength(pending));
+  await restart();
+  expect(
+    dataset()
+      .all('finding')
+      .map(({ photoIds }) => photoIds.length),
+  ).toEqual([pending]);
+});
+
+test('field case 6: a failed write is shown, and the form keeps its input', async () => {
+  await openInspection();
+  await tap('Add finding');
+  await screen.findByLabelText('Description');
+  device.storageError = 'database or disk is full';
+  await fill('Description', 'Guard missing on saw');
+  await tap('Save');
+  await screen.findByText(/^Not saved: this device's storage is full/);
+  expect(screen.getByLabelText('Description')).toHaveDisplayValue('Guard missing on saw');
+  expect(dataset().all('finding')).toEqual([]);
+
+  await tap('Back');
+  await screen.findByText('Discard what is not saved?');
+  await tap('Cancel');
+  device.storageError = undefined;
+  await tap('Save');
+  await screen.findByRole('button', { name: /1\. Guard missing on saw/ });
+});
+
+test('field case 4: a denied camera offers the gallery, which puts white behind transparency', async () => {
+  await openInspection();
+  await tap('Add finding');
+  device.cameraAllowed = false;
+  await tap('Take photo');
+  await tap('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+
+  willPick(photos.textNamedJpg, await photos.transparentPng());
+  await tap('Choose photos');
+  await screen.findByText(/^“notes.jpg” is not an image/);
+  await screen.findByRole('button', { name: 'Photo 1 of 1' });
+  const [{ remoteKey, printKey }] = dataset().all('photo');
+  for (const key of [remoteKey!, printKey!]) {
+    const image = await photos.inspectImage(stored(key));
+    expect(image).toMatchObject({ format: 'jpeg', width: 300, height: 200 });
+    expect(photos.cornersOf(image)).toEqual(Array(4).fill('white'));
+  }
+});
+
+test('typing a new responsible person into a followed-up finding makes one follow-up', async () => {
+  const { findings } = await openInspection([{ description: 'Loose cable', responsible: 'Sam' }]);
+  await perform(followUp([findings[0].id], { deadline: '2031-03-01' }));
+  await tap(/1\. Loose cable/);
+  for (const typed of ['M', 'Mar', 'Marta']) await fill('Responsible', typed);
+  await tap('Save');
+  await screen.findByText(/Marta/);
+  expect(followUpsOf(dataset(), findings[0].id)).toMatchObject([
+    { deadline: '2031-03-01' },
+    { responsible: 'Marta' },
+  ]);
+});
+
+test('an open form writes only what was typed, and all of itself once its record is deleted', async () => {
+  const { inspectionId, findings } = await openInspection([{ description: 'Loose cable' }]);
+  const { id } = findings[0];
+  await tap(/1\. Loose cable/);
+  await screen.findByDisplayValue('Loose cable');
+  await Promise.all([
+    perform(saveFinding(inspectionId, id, { action: 'Fit a socket' })),
+    fill('Location', 'Hall'),
+  ]);
+  await screen.findByDisplayValue('Fit a socket');
+  await perform(deleteFinding(id));
+  await fill('Responsible', 'Sam');
+  const whole = {
+    id,
+    description: 'Loose cable',
+    action: 'Fit a socket',
+    location: 'Hall',
+    responsible: 'Sam',
+  };
+  await waitFor(() => expect(dataset().all('finding')).toMatchObject([whole]));
+});
