@@ -16,11 +16,13 @@ export function styles({ locale, sheet }: PrintDocument, families: readonly stri
   const [start, end] = locale.rightToLeft ? ['right', 'left'] : ['left', 'right'];
   // Letter-spacing would pull joined and stacked scripts apart.
   const tracking = ['ar', 'hi', 'th'].includes(locale.language) ? 0 : 0.04;
+  // Contextual alternates are off, since Inter would redraw the x in a serial number like 12x4 as a sign.
   return `
 * { box-sizing: border-box; }
 h1, h2, h3, p { margin: 0; }
 .document, .band {
   width: ${textArea(sheet).width}px; color: ${ink.DEFAULT}; text-align: ${start}; overflow-wrap: anywhere;
+  font-feature-settings: "calt" 0;
   font-family: ${families.map((family) => `"${family}"`).join(', ')}, sans-serif;
 }
 .document { font-size: 12.5px; line-height: 1.5; }
