@@ -26,7 +26,7 @@ function columnsOf({ t }: ReportLocale, kind: ItemKind): Column[] {
   const date = (title: string) => ({ title, width: 104 });
   const details = {
     finding: [
-      { title: t('fields.risk'), width: 92 },
+      { title: t('fields.risk'), width: 100 },
       { title: t('fields.responsible'), width: 112 },
       date(t('fields.deadline')),
     ],
@@ -34,7 +34,7 @@ function columnsOf({ t }: ReportLocale, kind: ItemKind): Column[] {
     device: [date(t('fields.lastReview')), date(t('fields.nextReview'))],
     qualification: [{ title: t('fields.name'), width: 204 }, date(t('fields.expiresOn'))],
   };
-  return [{ title: t(`kind.${kind}`) }, ...details[kind], { title: t('fields.status'), width: 92 }];
+  return [{ title: t(`kind.${kind}`) }, ...details[kind], { title: t('fields.status'), width: 108 }];
 }
 
 function detailsOf(data: Dataset, { t, day }: ReportLocale, item: Item): Content[] {

@@ -18,7 +18,7 @@ export async function samplePhoto(index: number, longSide = 2048) {
   const [width, height] = [longSide, longSide * 0.75];
   const folder = process.env.SAMPLES_DIR;
   const source = folder
-    ? sharp(join(folder, REAL[index % REAL.length])).rotate()
+    ? sharp(join(folder, REAL[index % REAL.length]!)).rotate()
     : sharp({
         create: {
           width: 240,

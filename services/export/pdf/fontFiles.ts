@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Metro bundles an asset when it is required. */
 import type { Family } from '@/reports/fonts';
 
 /** Each family's asset by weight. After changing one, run `npx tsx scripts/list-glyphs.ts`. */

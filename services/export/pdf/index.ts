@@ -1,8 +1,8 @@
-import { imageMeta } from 'image-meta';
 import { sampleDocument } from '@/reports/html/sample';
 import { settingOf, type Setting } from '@/reports/html/setting';
 import type { ReportLocale } from '@/reports/locale';
 import { fetchFile } from '../../media/files';
+import { headerOf } from '../../media/keep';
 import type { OutgoingFile } from '../types';
 import { openPress, warmPress } from './press';
 import type { Printed } from './types';
@@ -25,15 +25,6 @@ export interface Oversight {
 
 const AT_ONCE = 50;
 
-/** A damaged file counts as missing, since it would stop the whole export. */
-function isImage(bytes: Uint8Array): boolean {
-  try {
-    return Boolean(imageMeta(bytes).width);
-  } catch {
-    return false;
-  }
-}
-
 async function collect(keys: readonly string[], { signal, onPictures }: Oversight) {
   const pictures = new Map<string, Uint8Array>();
   for (let done = 0; done < keys.length && !signal.aborted; done += AT_ONCE) {
@@ -41,7 +32,8 @@ async function collect(keys: readonly string[], { signal, onPictures }: Oversigh
     await Promise.all(
       keys.slice(done, done + AT_ONCE).map(async (key) => {
         const bytes = await fetchFile(key);
-        if (bytes && isImage(bytes)) pictures.set(key, bytes);
+        // A damaged file counts as missing, since it would stop the whole export.
+        if (bytes && headerOf(bytes)?.width) pictures.set(key, bytes);
       }),
     );
   }

@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Metro bundles an asset when it is required. */
 import { Asset } from 'expo-asset';
 import type { Family } from '@/reports/fonts';
 import { fontFiles } from './fontFiles';
