@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { PRINT_COPY_PIXELS } from '@/config/print';
 import { lockReport } from '@/domain/commands/signing';
 import { Dataset } from '@/domain/dataset';
-import { COMPANY_ID, type Entry } from '@/domain/records';
+import { COMPANY_ID, type Entity, type Entry } from '@/domain/records';
 import { contentFingerprint, contentOf, mediaKeyFor } from '@/domain/report';
 import { parseRecord } from '@/domain/validate';
 import { signature } from '../reports/support/samples';
@@ -53,9 +53,12 @@ export async function upload(account: Client, bytes: Buffer) {
   return keyOf(bytes);
 }
 
-const datasetOf = (changes) =>
+const datasetOf = (changes: ReturnType<typeof upsert>[]) =>
   Dataset.of(
-    changes.map(({ entity, payload }) => ({ entity, record: parseRecord(entity, payload) })) as Entry[],
+    changes.map(({ entity, payload }) => ({
+      entity,
+      record: parseRecord(entity as Entity, payload),
+    })) as Entry[],
   );
 
 /** A client with one inspection, on the server. Photos are dealt to the findings in order; only print copies are uploaded. */
@@ -100,7 +103,7 @@ export async function seedInspection(
       ),
     );
     const context = { now: new Date().toISOString(), utcOffset: 0, userName: '', newId: randomUUID };
-    const [seal] = lockReport(inspectionId)(current(), context);
+    const seal = lockReport(inspectionId)(current(), context)[0]!;
     await upload(account, Buffer.from(seal.file!.text));
     changes.push(upsert('seal', seal.payload));
   }
