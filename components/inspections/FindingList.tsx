@@ -38,11 +38,11 @@ export function FindingList({ inspectionId, editable, above, onTemplate }: Props
   const countWhenLeft = useRef(Infinity);
   const count = useRef(0);
   useFocusEffect(useCallback(() => () => void (countWhenLeft.current = count.current), []));
-  function showNewest() {
+  function showNewest(_width: number, height: number) {
     count.current = findings.length;
     if (findings.length <= countWhenLeft.current) return;
     countWhenLeft.current = Infinity;
-    list.current?.scrollToEnd({ animated: false });
+    list.current?.scrollToOffset({ offset: height, animated: false });
   }
 
   const head = (
