@@ -36,8 +36,13 @@ export function usePanelState(): [PanelState, ChangePanel] {
       if (step && navigation.isFocused()) beginStep();
       navigation.setParams(paramsFrom(state) as never);
     };
-    const timer = setTimeout(write, isStep.current ? 0 : PAUSE_MS);
-    return () => clearTimeout(timer);
+    // A new address renders the whole navigation again, so it waits until the change has been drawn.
+    let timer: ReturnType<typeof setTimeout>;
+    const frame = requestAnimationFrame(() => (timer = setTimeout(write, isStep.current ? 0 : PAUSE_MS)));
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
   }, [state, navigation]);
 
   useFocusEffect(

@@ -8,12 +8,12 @@ import { keyRegion } from '../keyMarks';
 import { LIST_WINDOW, type ListProps } from '../lists';
 import { NoMatch } from '../NoMatch';
 import type { ChangePanel } from '../usePanelState';
-import { useShortDay } from '../useShortDay';
 import { ClientCard } from './ClientCard';
 import { ClientRow } from './ClientRow';
 import { ColumnHeads } from './ColumnHeads';
 import { columnLabels } from './columns';
 import { useClientRows } from './useClientRows';
+import { useRowTexts } from './useRowTexts';
 import { useTableScroll } from './useTableScroll';
 
 const ARROWS = { ascending: '↑', descending: '↓' };
@@ -40,7 +40,7 @@ function SortChoice({ sort, change }: { sort: Sort; change: ChangePanel }): Reac
 /** One row per client: a table from 1024 px, cards below. */
 export function ClientList({ summaries, state, change, openClient, lead }: ListProps): ReactElement {
   const { t } = useTranslation();
-  const shortDay = useShortDay();
+  const texts = useRowTexts();
   const rows = useClientRows(summaries, state);
   const Row = lead ? ClientCard : ClientRow;
   const table = !lead;
@@ -68,7 +68,7 @@ export function ClientList({ summaries, state, change, openClient, lead }: ListP
             summary={item}
             index={index}
             selected={item.client.id === state.client}
-            shortDay={shortDay}
+            texts={texts}
             onOpen={openClient}
             onMeasure={onMeasure}
           />

@@ -1,8 +1,7 @@
-import type { TFunction } from 'i18next';
 import type { Column } from '@/domain/panel/clientList';
 import type { ClientSummary } from '@/domain/panel/summary';
-import type { Day } from '@/domain/dates';
 import type { OpenClient } from '../lists';
+import type { RowTexts } from './useRowTexts';
 
 const COUNT = 'w-[70px] 2xl:w-[11%]';
 
@@ -33,10 +32,7 @@ export interface RowProps {
   summary: ClientSummary;
   index: number;
   selected: boolean;
-  shortDay: (day: Day) => string;
+  texts: RowTexts;
   onOpen: OpenClient;
   onMeasure: (clientId: string, height: number) => void;
 }
-
-export const rowName = (t: TFunction, { client, counts }: ClientSummary): string =>
-  t('panel.row', { name: client.name, ...counts });

@@ -1,0 +1,39 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { dateOf, plusDays, type Day } from '@/domain/dates';
+import type { ClientSummary } from '@/domain/panel/summary';
+import type { CountName } from '@/domain/status';
+import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
+
+/** Nearer than this, a date that is known to be past, or known to be ahead, is clear without its year. */
+const NEAR_DAYS = 300;
+
+export interface RowTexts {
+  row: (summary: ClientSummary) => string;
+  count: (name: CountName, value: number) => string;
+  number: (value: number) => string;
+  day: (day: Day) => string;
+}
+
+/** The wording of the clients' rows. The same few counts and days recur, so each is worded once. */
+export function useRowTexts(): RowTexts {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  return useMemo(() => {
+    const worded = new Map<string, string>();
+    const once = (key: string, word: () => string): string =>
+      worded.get(key) ?? worded.set(key, word()).get(key)!;
+    const short = new Intl.DateTimeFormat(format.locale, { day: 'numeric', month: 'short' });
+    const [first, last] = [plusDays(today, -NEAR_DAYS), plusDays(today, NEAR_DAYS)];
+    return {
+      row: ({ client, counts }) => t('panel.row', { name: client.name, ...counts }),
+      count: (name, value) =>
+        once(name + value, () => t('panel.figure', { label: t(`status.${name}`), value })),
+      number: format.number,
+      day: (day) =>
+        once(day, () => (day >= first && day <= last ? short.format(dateOf(day)) : format.day(day))),
+    };
+  }, [t, format, today]);
+}

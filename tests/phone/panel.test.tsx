@@ -1,0 +1,71 @@
+import {
+  chooseDay,
+  device,
+  fill,
+  launchAs,
+  outside,
+  resizeWindow,
+  restart,
+  screen,
+  server,
+  setOnline,
+  tap,
+  waitFor,
+} from './support';
+
+const { ALPHA, inDays, seedThreeClients } = outside<typeof import('../browser/support/practice')>(
+  './tests/browser/support/practice',
+);
+
+const shown = (name: string) => screen.findByRole('button', { name });
+
+async function launchOffline() {
+  const account = await server.signUp();
+  await seedThreeClients(account);
+  await launchAs(account);
+  setOnline(false);
+}
+
+test('a card leads to the detail, where items are settled offline and stay so after a restart', async () => {
+  await launchOffline();
+  await fill('Search clients', 'CANAL');
+  expect(screen.queryByText('Bäckerei Groß')).toBeNull();
+  await tap(ALPHA);
+  await screen.findByText('12 days late');
+
+  await tap('Mark done: Exit blocked');
+  await shown('Done: 1');
+  await tap('Undo');
+  await shown('Done: 0');
+  await tap('Reviewed today: Forklift');
+  await tap('Renew: Fire certificate');
+  await chooseDay('Expiry date', inDays(10));
+  await tap('Save');
+  await shown('Upcoming: 3');
+
+  await restart();
+  expect(await shown('Alpha Foods: 1 overdue, 3 upcoming, 4 open')).toBeVisible();
+});
+
+test('the worklist shares its view and closes many findings at once', async () => {
+  await launchOffline();
+  await tap('Outlook', 'radio');
+  await tap('Low: 3');
+  await tap('Export as CSV');
+  await waitFor(() => expect(device.shared).toHaveLength(1));
+  expect(Buffer.from(device.shared[0]!.bytes).toString()).toContain('Bäckerei Groß');
+
+  await tap('Select all findings', 'checkbox');
+  await tap('Mark done');
+  await fill('Note', 'Seen on site');
+  await tap('Mark done');
+  expect(await shown('Open: 3')).toBeVisible();
+});
+
+test('a wide tablet shows the detail beside the table', async () => {
+  resizeWindow(1194, 834);
+  await launchOffline();
+  await tap(ALPHA);
+  expect(await screen.findByText('Exit blocked')).toBeVisible();
+  expect(await shown('Calm Ltd: 0 overdue, 0 upcoming, 0 open')).toBeVisible();
+});
