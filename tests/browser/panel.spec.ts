@@ -98,6 +98,15 @@ test('finds, sorts and opens clients, by mouse, keyboard and address', async ({ 
     await expect(page.getByText('Due in the next 12 weeks')).toBeVisible();
     await expect(page.getByLabel(/^Bäckerei Groß: 0 overdue/)).toBeFocused();
   });
+
+  await test.step('a new client is selected, and stays so', async () => {
+    await button(page, 'New client').click();
+    await page.getByLabel('Name', { exact: true }).fill('Delta');
+    await button(page, 'Save').click();
+    await expect(page).toHaveURL(/\/\?.*client=/);
+    await expectAccessible(page);
+    await expect(page.getByRole('region', { name: 'Delta' })).toBeVisible();
+  });
 });
 
 test('settles items in place while the server is away, each with Undo', async ({ page, account, server }) => {

@@ -25,7 +25,7 @@ export const ClientCard = memo(function ClientCard(props: RowProps): ReactElemen
         className="ring-inside gap-1 py-3 pe-3 ps-4 hover:bg-page active:bg-brand-tint"
       >
         <View className="flex-row items-center gap-2">
-          <Text variant="subheading" className="min-w-0 flex-1">
+          <Text variant="subheading" className="flex-1">
             {client.name}
           </Text>
           <View className="max-w-[35%]">{risk && <RiskMark level={risk} />}</View>

@@ -20,7 +20,7 @@ function Line({ icon, text }: { icon: LucideIcon; text: string | null | undefine
       <View className="pt-0.5">
         <Icon icon={icon} size={16} />
       </View>
-      <Text variant="soft" selectable className="min-w-0 flex-1">
+      <Text variant="soft" selectable className="flex-1">
         {text}
       </Text>
     </View>

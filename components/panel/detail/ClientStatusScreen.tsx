@@ -7,6 +7,7 @@ import { stateFrom } from '@/domain/panel/address';
 import { summaryOf } from '@/domain/panel/summary';
 import { useDataset } from '@/hooks/useDataset';
 import { useToday } from '@/hooks/useToday';
+import { keyRegion } from '../keyMarks';
 import { ClientContact, EditClient, NewInspection } from './ClientContact';
 import { ClientItems } from './ClientItems';
 
@@ -25,7 +26,7 @@ export function ClientStatusScreen(): ReactElement {
       footer={<NewInspection id={client.id} large />}
       scroll={false}
     >
-      <Card className="flex-1 overflow-hidden">
+      <Card {...keyRegion.detail} className="flex-1 overflow-hidden">
         <ClientItems
           summary={summaryOf(data, client, today)}
           show={stateFrom(params).show}

@@ -32,7 +32,7 @@ export const DetailPane = memo(function DetailPane({ summary, show, change }: Pr
         lead={
           <>
             <View className="flex-row items-start pe-1.5 ps-4 pt-1.5">
-              <Text variant="heading" level={2} className="min-w-0 flex-1 py-2.5">
+              <Text variant="heading" level={2} className="flex-1 py-2.5">
                 {client.name}
               </Text>
               <EditClient id={client.id} />

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { askToDiscard } from '@/components/inspections/useLeaveQuestion';
 import { Button } from '@/components/ui/Button';
-import { confirm } from '@/components/ui/confirm';
 import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
 
@@ -28,8 +28,7 @@ export function ActionDialog(props: Props): ReactElement {
     setBusy(false);
   };
   const cancel = async () => {
-    if (!typed || (await confirm({ title: t('editor.discardTitle'), action: t('editor.discard') })))
-      onClose();
+    if (!typed || (await askToDiscard())) onClose();
   };
   return (
     <Dialog

@@ -56,7 +56,7 @@ export function Worklist({ summaries, state, change, openClient, lead }: ListPro
         ) : (
           <View className="w-11" />
         )}
-        <Text variant="strong" role="status" className="min-w-0 flex-1">
+        <Text variant="strong" role="status" className="flex-1">
           {t('panel.items', { count: items.length })}
         </Text>
         <Exports items={items} />
