@@ -17,50 +17,71 @@ import type { ChangePanel } from './usePanelState';
 
 type Choose = (filter: WorkFilter) => void;
 
+/** Each month's name under its weeks. A single week leaves no room for one. */
+function Months({ weeks }: { weeks: Figures['weeks'] }) {
+  const { locale } = useFormat();
+  const names = useMemo(() => new Intl.DateTimeFormat(locale, { month: 'short' }), [locale]);
+  const months = weeks.map(({ start }) => start.slice(0, 7));
+  return (
+    <View aria-hidden className="flex-row pb-1">
+      {[...new Set(months)].map((month) => {
+        const span = months.filter((other) => other === month).length;
+        return (
+          <View key={month} style={{ flex: span }}>
+            {span > 1 && (
+              <Text variant="label" className="mx-1 border-t border-slate-300 pt-1 text-center">
+                {names.format(dateOf(`${month}-01`))}
+              </Text>
+            )}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
 function Weeks({ weeks, chosen, choose }: { weeks: Figures['weeks']; chosen?: Day; choose: Choose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { phone } = useWidth();
-  const months = useMemo(() => new Intl.DateTimeFormat(format.locale, { month: 'short' }), [format]);
   const most = Math.max(1, ...weeks.map(({ count }) => count));
   const figure = (count: number) => (count < 1000 ? format.number(count) : `${Math.round(count / 1000)}k`);
   // On a phone, twelve columns would be too narrow for a thumb.
   return (phone ? [weeks.slice(0, 6), weeks.slice(6)] : [weeks]).map((line) => (
-    <View key={line[0]?.start} className="grow flex-row">
-      {line.map(({ start, count }, index) => {
-        const label = t('panel.week', { date: format.day(start) });
-        const newMonth = line[index - 1]?.start.slice(0, 7) !== start.slice(0, 7);
-        return (
-          <Pressable
-            key={start}
-            role="button"
-            aria-label={t('panel.figure', { label, value: format.number(count) })}
-            aria-pressed={start === chosen}
-            onPress={() => choose(start === chosen ? {} : { week: start })}
-            className={`ring-inside flex-1 items-center rounded-lg pb-1 pt-6 hover:bg-brand-tint active:bg-brand-edge ${start === chosen ? 'bg-brand-tint' : ''}`}
-          >
-            <View className="min-h-20 w-full grow border-b border-hairline md:min-h-28">
-              <View
-                className={`absolute bottom-0 w-3/5 max-w-10 self-center rounded-t ${!chosen || start === chosen ? 'bg-brand' : 'bg-slate-400'}`}
-                style={{ height: `${(100 * count) / most}%` }}
-              />
-              <Text
-                variant="label"
-                className="absolute w-full pb-1 text-center text-ink"
-                style={{ bottom: `${(100 * count) / most}%` }}
-              >
-                {figure(count)}
+    <View key={line[0]?.start} className="grow">
+      <View className="grow flex-row">
+        {line.map(({ start, count }) => {
+          const label = t('panel.week', { date: format.day(start) });
+          return (
+            <Pressable
+              key={start}
+              role="button"
+              aria-label={t('panel.figure', { label, value: format.number(count) })}
+              aria-pressed={start === chosen}
+              onPress={() => choose(start === chosen ? {} : { week: start })}
+              className={`ring-inside flex-1 items-center rounded-lg pb-1 pt-6 hover:bg-brand-tint active:bg-brand-edge ${start === chosen ? 'bg-brand-tint' : ''}`}
+            >
+              <View className="min-h-20 w-full grow border-b border-hairline md:min-h-28">
+                <View
+                  className={`absolute bottom-0 w-3/5 max-w-10 self-center rounded-t ${!chosen || start === chosen ? 'bg-brand' : 'bg-slate-400'}`}
+                  style={{ height: `${(100 * count) / most}%` }}
+                />
+                <Text
+                  variant="label"
+                  className="absolute w-full pb-1 text-center text-ink"
+                  style={{ bottom: `${(100 * count) / most}%` }}
+                >
+                  {figure(count)}
+                </Text>
+              </View>
+              <Text variant="caption" className="pt-1.5">
+                {Number(start.slice(8))}
               </Text>
-            </View>
-            <Text variant="caption" className="pt-1.5">
-              {Number(start.slice(8))}
-            </Text>
-            <Text variant="label" className="min-h-4 web:whitespace-nowrap">
-              {newMonth ? months.format(dateOf(start)) : ''}
-            </Text>
-          </Pressable>
-        );
-      })}
+            </Pressable>
+          );
+        })}
+      </View>
+      <Months weeks={line} />
     </View>
   ));
 }

@@ -1,8 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { NotFound } from '@/components/navigation/NotFound';
 import { Card } from '@/components/ui/Card';
 import { Page } from '@/components/ui/Page';
+import { Text } from '@/components/ui/Text';
 import { stateFrom } from '@/domain/panel/address';
 import { summaryOf } from '@/domain/panel/summary';
 import { useDataset } from '@/hooks/useDataset';
@@ -11,16 +13,21 @@ import { keyRegion } from '../keyMarks';
 import { ClientContact, EditClient, NewInspection } from './ClientContact';
 import { ClientItems } from './ClientItems';
 
+/** A longer name would be cut off in a small phone's header, so it heads the card instead. */
+const TITLE_LENGTH = 24;
+
 /** A client's detail as a screen of its own, where there is no room beside the list. */
 export function ClientStatusScreen(): ReactElement {
+  const { t } = useTranslation();
   const params = useLocalSearchParams<{ id: string }>();
   const data = useDataset();
   const today = useToday();
   const client = data.get('client', params.id);
   if (!client) return <NotFound />;
+  const fits = client.name.length <= TITLE_LENGTH;
   return (
     <Page
-      title={client.name}
+      title={fits ? client.name : t('kind.client')}
       back="/"
       actions={<EditClient id={client.id} />}
       footer={<NewInspection id={client.id} large />}
@@ -31,7 +38,16 @@ export function ClientStatusScreen(): ReactElement {
           summary={summaryOf(data, client, today)}
           show={stateFrom(params).show}
           onShow={(show) => router.setParams({ show })}
-          lead={<ClientContact client={client} withFooter />}
+          lead={
+            <>
+              {!fits && (
+                <Text variant="heading" level={2} className="px-4 pt-4">
+                  {client.name}
+                </Text>
+              )}
+              <ClientContact client={client} withFooter />
+            </>
+          }
         />
       </Card>
     </Page>
