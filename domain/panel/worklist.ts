@@ -51,7 +51,7 @@ function searchText(item: Item): string {
   return text;
 }
 
-/** Latest first, then most severe; undated items last. Done findings run from the newest deadline back. */
+/** Most overdue first, then most severe; undated items last. Done findings run from the newest deadline back. */
 function byLateness(data: Dataset, status: Status | undefined): (a: Item, b: Item) => number {
   const sign = status === 'done' ? -1 : 1;
   const rank = (item: Item): number =>

@@ -19,7 +19,7 @@ import { Tick } from './Tick';
 
 const keyOf = (item: Item): string => item.record.id;
 
-/** The items of all clients, latest first. Only ticked findings that are still listed are acted on. */
+/** The items of all clients, most overdue first. Only ticked findings that are still listed are acted on. */
 export function Worklist({ summaries, state, change, openClient, lead }: ListProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
