@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { NotFound } from '@/components/navigation/NotFound';
 import { ReminderWarning } from '@/components/reminders/ReminderWarning';
-import { Button } from '@/components/ui/Button';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Empty } from '@/components/ui/Empty';
 import { Page } from '@/components/ui/Page';
@@ -39,9 +39,10 @@ export function ClientFile(): ReactElement {
       onPress={() => router.push(`${editorHref(kind, 'new')}?client=${id}`)}
     />
   );
+  const Edit = phone ? IconButton : Button;
   const actions = (
     <>
-      <Button
+      <Edit
         label={t('common.edit')}
         icon={Pencil}
         variant="secondary"
@@ -63,30 +64,32 @@ export function ClientFile(): ReactElement {
       icon={kindIcons.client}
       back={`/?client=${id}`}
       actions={actions}
-      footer={phone && entries.length > 0 && create}
+      footer={phone && create}
       scroll={false}
     >
       <ReminderWarning client={client} />
       <Card className="shrink overflow-hidden">
-        <Tabs
-          label={t('clients.file')}
-          value={kind}
-          onChange={(next) => router.setParams({ tab: `${next}s` })}
-          options={FILE_KINDS.map((value) => ({
-            value,
-            label: t(`kinds.${value}`),
-            icon: phone ? undefined : kindIcons[value],
-            count: data.where(value, 'clientId', id).length || undefined,
-          }))}
-        />
         <FlatList
-          key={kind}
+          // The tabs scroll away, since on a small phone they take several lines.
+          ListHeaderComponent={
+            <Tabs
+              label={t('clients.file')}
+              value={kind}
+              onChange={(next) => router.setParams({ tab: `${next}s` })}
+              options={FILE_KINDS.map((value) => ({
+                value,
+                label: t(`kinds.${value}`),
+                icon: phone ? undefined : kindIcons[value],
+                count: data.where(value, 'clientId', id).length || undefined,
+              }))}
+            />
+          }
           data={entries}
           keyExtractor={(entry) => entry.record.id}
           renderItem={({ item, index }) => <FileRow entry={item} first={index === 0} />}
           ListEmptyComponent={
             <Empty icon={kindIcons[kind]} title={t('clients.empty')} hint={t(`clients.emptyHint.${kind}`)}>
-              {create}
+              {!phone && create}
             </Empty>
           }
         />
