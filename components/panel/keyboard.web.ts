@@ -35,8 +35,10 @@ export function listenForKeys(actions: KeyActions): () => void {
     if (!inSearch && target.matches('input, textarea, select')) return;
 
     if (key === 'Escape') {
-      if (!inSearch) reach(selectedRow());
+      const closed = inSearch ? undefined : selectedRow()?.dataset.row;
       actions.escape(inSearch);
+      // The rows may change places once none is selected.
+      if (closed) requestAnimationFrame(() => reach(find(`[data-row="${closed}"]`)));
     } else if (key === '/' && !inSearch) {
       event.preventDefault();
       actions.search();

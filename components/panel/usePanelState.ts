@@ -9,6 +9,8 @@ export type ChangePanel = (change: Partial<PanelState>, pace?: 'passing') => voi
 
 /** Keeps typing below the rate at which Safari refuses to change the address. */
 const PAUSE_MS = 150;
+/** A new address renders the whole navigation again, so it waits until the change has been drawn. */
+const STEP_MS = 20;
 
 const addressOf = (state: PanelState): string => JSON.stringify(paramsFrom(state));
 
@@ -36,9 +38,10 @@ export function usePanelState(): [PanelState, ChangePanel] {
       if (step && navigation.isFocused()) beginStep();
       navigation.setParams(paramsFrom(state) as never);
     };
-    // A new address renders the whole navigation again, so it waits until the change has been drawn.
     let timer: ReturnType<typeof setTimeout>;
-    const frame = requestAnimationFrame(() => (timer = setTimeout(write, isStep.current ? 0 : PAUSE_MS)));
+    const frame = requestAnimationFrame(
+      () => (timer = setTimeout(write, isStep.current ? STEP_MS : PAUSE_MS)),
+    );
     return () => {
       cancelAnimationFrame(frame);
       clearTimeout(timer);

@@ -17,7 +17,8 @@ import { useRowTexts } from './useRowTexts';
 import { useTableScroll } from './useTableScroll';
 
 const ARROWS = { ascending: '↑', descending: '↓' };
-const keyOf = ({ client }: ClientSummary): string => client.id;
+/** By place, so that a new search or order refills the rows that are drawn instead of building others. */
+const keyOf = (_: ClientSummary, index: number): string => String(index);
 
 function SortChoice({ sort, change }: { sort: Sort; change: ChangePanel }): ReactElement {
   const { t } = useTranslation();
