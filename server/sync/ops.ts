@@ -1,12 +1,16 @@
 import { instantAt, type Instant } from '@/domain/dates';
 import { RuleError } from '@/domain/errors';
 import { instant, isUuid } from '@/domain/fields';
+import { aliveUntil } from '@/domain/merge';
 import { isEntity } from '@/domain/records';
 import { parseRecord } from '@/domain/validate';
 import type { Change } from '@/domain/wire';
 
 /** No record nests deeper, and comparing one that did could exhaust the stack. */
 const DEEPEST = 8;
+
+/** A century. A record stamped at the end of time could never be edited again. */
+const FURTHEST_AHEAD = 36_525 * 86_400_000;
 
 const instantRule = instant().strict().required();
 
@@ -27,7 +31,7 @@ export const readInstant = (value: unknown, field: string): Instant =>
 export const opIdOf = (op: unknown): string => (isObject(op) && typeof op.id === 'string' ? op.id : '');
 
 /** The change in a pushed op, or a `RuleError` that names the faulty field. */
-export function readOp(op: unknown): Change {
+export function readOp(op: unknown, now: Date): Change {
   if (!isObject(op)) refuse('op');
   const { entity, entityId, payload } = op;
   if (typeof entity !== 'string' || !isEntity(entity)) refuse('entity');
@@ -42,5 +46,7 @@ export function readOp(op: unknown): Change {
     return { entity, entityId, op: 'delete', payload: { updatedAt, withOwner } };
   }
   if (payload.id !== entityId) refuse('id');
-  return { entity, entityId, op: 'upsert', payload: parseRecord(entity, payload) };
+  const record = parseRecord(entity, payload);
+  if (Date.parse(aliveUntil(record)) > now.getTime() + FURTHEST_AHEAD) refuse('updatedAt');
+  return { entity, entityId, op: 'upsert', payload: record };
 }

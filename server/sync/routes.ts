@@ -23,7 +23,7 @@ export const syncRoutes: Routes = async (app, { db, clock }) => {
     const opIds = new Map<Change, string>();
     for (const op of ops) {
       try {
-        opIds.set(readOp(op), opIdOf(op));
+        opIds.set(readOp(op, clock()), opIdOf(op));
       } catch (error) {
         rejected.push({ id: opIdOf(op), reason: error instanceof RuleError ? error.message : 'invalid' });
       }
@@ -33,7 +33,7 @@ export const syncRoutes: Routes = async (app, { db, clock }) => {
     const { refused, differing } = await withTeam(db, teamId, (trx) =>
       storeChanges(trx, teamId, [...opIds.keys()], clock()),
     );
-    for (const change of refused) rejected.push({ id: opIds.get(change) ?? '', reason: 'sealImmutable' });
+    for (const [change, reason] of refused) rejected.push({ id: opIds.get(change) ?? '', reason });
     return { rejected, changes: differing } satisfies PushAnswer;
   });
 

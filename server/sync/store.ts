@@ -1,14 +1,14 @@
 import type { Instant } from '@/domain/dates';
 import { isSame, mergeRecords } from '@/domain/merge';
-import { keyOf, type AnyRecord } from '@/domain/records';
+import { keyOf, type AnyRecord, type Photo } from '@/domain/records';
 import type { Change, Tombstone } from '@/domain/wire';
 import type { Db } from '../database/tables';
 import { isLive, Ledger, type Cell } from './ledger';
 import { settle } from './revive';
 
 export interface Outcome {
-  /** Attempts to replace a seal. */
-  refused: Set<Change>;
+  /** Attempts to change what is write-once, each with its reason. */
+  refused: Map<Change, string>;
   /** The stored version of each record that did not end up as it was sent. */
   differing: Change[];
 }
@@ -20,7 +20,19 @@ export const tombstoneOf = (deletedAt: Instant, withOwner: Instant | null): Tomb
   ...(withOwner && { withOwner }),
 });
 
-function applyUpsert(ledger: Ledger, cell: Cell, incoming: AnyRecord): void {
+/** A seal never changes, and neither do the files of a photo, which a seal may print. */
+function writeOnceFault({ entity, record }: Cell, incoming: AnyRecord): string | undefined {
+  if (entity === 'seal' && record && !isSame(unstamped(record), unstamped(incoming))) return 'sealImmutable';
+  if (entity !== 'photo' || !record) return undefined;
+  const [held, sent] = [record, incoming] as [Photo, Photo];
+  const field = (['printKey', 'remoteKey'] as const).find((key) => held[key] && held[key] !== sent[key]);
+  return field && incoming.updatedAt >= record.updatedAt ? `invalid: ${field}` : undefined;
+}
+
+function applyUpsert(ledger: Ledger, cell: Cell, sent: AnyRecord): void {
+  // A repeated seal keeps its first stamp, so that it cannot undo a Reopen.
+  const incoming =
+    cell.entity === 'seal' && cell.record ? { ...sent, updatedAt: cell.record.updatedAt } : sent;
   const record = cell.record ? mergeRecords(cell.entity, cell.record, incoming) : incoming;
   if (!cell.record || !isSame(record, cell.record)) ledger.update(cell, { record });
 }
@@ -52,18 +64,14 @@ export async function storeChanges(trx: Db, teamId: string, changes: Change[], n
     .executeTakeFirstOrThrow();
   const ledger = new Ledger(trx, teamId, cursor, now.toISOString());
   const cells = await ledger.load(changes.map(({ entity, entityId }) => keyOf(entity, entityId)));
-  const refused = new Set<Change>();
+  const refused = new Map<Change, string>();
 
   changes.forEach((change, index) => {
     const cell = cells[index]!;
-    if (change.op === 'delete') applyDelete(ledger, cell, change.payload);
-    else if (
-      cell.entity === 'seal' &&
-      cell.record &&
-      !isSame(unstamped(cell.record), unstamped(change.payload))
-    ) {
-      refused.add(change);
-    } else applyUpsert(ledger, cell, change.payload);
+    if (change.op === 'delete') return applyDelete(ledger, cell, change.payload);
+    const fault = writeOnceFault(cell, change.payload);
+    if (fault) refused.set(change, fault);
+    else applyUpsert(ledger, cell, change.payload);
   });
   await settle(ledger);
 

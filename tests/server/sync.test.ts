@@ -67,6 +67,7 @@ test('a bad op is refused alone, with its field named', async () => {
       client({ name: 5 }),
       upsert('device', { ...device, lastReview: '2027-02-30' }),
       upsert('device', { ...device, cycleMonths: 121 }),
+      client({ updatedAt: '2999-12-31T23:59:59.999Z' }),
       client({ name: 'Good', addedLater: 'kept' }),
     ]),
   );
@@ -78,6 +79,7 @@ test('a bad op is refused alone, with its field named', async () => {
     'invalid: name',
     'date: lastReview',
     'cycle: cycleMonths',
+    'invalid: updatedAt',
   ]);
   expect(await pullAll(account, 'client')).toMatchObject([{ name: 'Good', addedLater: 'kept' }]);
 });
@@ -95,6 +97,22 @@ test('a seal is write-once; an identical repeat is accepted', async () => {
   const { body } = await account.post('/sync/push', numbered([seal, seal, forged]));
   expect(body.rejected).toEqual([{ id: '2', reason: 'sealImmutable' }]);
   expect(await pullAll(account, 'seal')).toEqual([seal.payload]);
+
+  const reopen = { ...seal, op: 'delete', payload: { updatedAt: '2098-01-01T00:00:00Z' } };
+  await pushAll(account, [reopen, upsert('seal', { ...seal.payload, updatedAt: '2099-01-01T00:00:00Z' })]);
+  expect(await pullAll(account, 'seal')).toEqual([]);
+});
+
+test('a photo cannot be pointed at another file', async () => {
+  const account = await server.signUp();
+  const photo = upsert('photo', { ownerType: 'finding', printKey: 'first' });
+  const swapped = upsert('photo', {
+    ...photo.payload,
+    printKey: 'second',
+    updatedAt: '2099-01-01T00:00:00Z',
+  });
+  const { body } = await account.post('/sync/push', numbered([photo, swapped]));
+  expect(body.rejected).toEqual([{ id: '1', reason: 'invalid: printKey' }]);
 });
 
 test('a large pull comes in pages that miss and repeat nothing', async () => {
