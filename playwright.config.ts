@@ -9,7 +9,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   fullyParallel: true,
-  workers: '75%',
+  workers: '50%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {
