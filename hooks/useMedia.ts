@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { Photo } from '@/domain/records';
+import { keyOf, type Photo } from '@/domain/records';
 import { mediaOf } from '@/domain/references';
 import { fileUri } from '@/services/media/files';
 import { useArrivals, useConnection } from '@/services/sync';
@@ -31,6 +31,9 @@ export function useUploadState(...photos: Photo[]): 'pending' | 'uploaded' | 'fa
   return useReplica(({ tables }) => {
     const keys = photos.flatMap((record) => mediaOf({ entity: 'photo', record }));
     const uploads = keys.flatMap((key) => tables.upload.get(key) ?? []);
-    return uploads.some(hasFailed) ? 'failed' : uploads.length > 0 ? 'pending' : 'uploaded';
+    if (uploads.some(hasFailed)) return 'failed';
+    // Bytes can get there first, but without its record nobody else finds the photo.
+    const unsent = photos.some(({ id }) => tables.op.get(keyOf('photo', id)));
+    return unsent || uploads.length > 0 ? 'pending' : 'uploaded';
   });
 }
