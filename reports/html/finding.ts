@@ -8,6 +8,8 @@ import { GUTTER } from './styles';
 const PHOTO = { width: 346, height: 270 };
 /** A row takes photos until their widths add up to this many heights: two wide ones, or four upright. */
 const ROW_ASPECT = 3.6;
+/** A photo beside its text: three such findings fill a page, also under the section's heading. */
+const BESIDE = { width: 330, height: 238 };
 /** More text than this is set at full width, above the photo. */
 const BESIDE_LENGTH = 700;
 
@@ -72,7 +74,7 @@ export function findingSection(
 
   const [only] = photos.length === 1 && description.length + action.length <= BESIDE_LENGTH ? photos : [];
   if (only) {
-    const size = fitted(only, { ...PHOTO, width: (context.area.width - GUTTER) / 2 });
+    const size = fitted(only, BESIDE);
     const photo = picture(context, only.key, size, photoName(locale, index, 0));
     return markup`
       <section class="finding">

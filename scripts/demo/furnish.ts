@@ -5,7 +5,7 @@ import { Dataset } from '@/domain/dataset';
 import { plusDays, type Day } from '@/domain/dates';
 import { COMPANY_ID, type Entry } from '@/domain/records';
 import { contentFingerprint, contentOf, mediaKeyFor } from '@/domain/report';
-import { drawPicture, PICTURE } from './pictures';
+import { drawLogo, drawPicture, LOGO, PICTURE } from './pictures';
 import { INSPECTOR } from './practice';
 import { seededRandom, type Random } from './random';
 import { DEFECTS, PEOPLE, SCENES } from './words';
@@ -19,6 +19,12 @@ export interface DemoFile {
 /** Newer inspections are left as drafts. */
 const SIGNED_AFTER_DAYS = 10;
 
+const pictureFile = (bytes: Buffer): DemoFile => ({
+  key: mediaKeyFor(createHash('sha256').update(bytes).digest('hex')),
+  type: 'image/jpeg',
+  bytes,
+});
+
 function scribble({ between }: Random): string {
   const loops = Array.from({ length: between(6, 9) }, (_, index) => {
     const x = 20 + index * 26;
@@ -28,22 +34,15 @@ function scribble({ between }: Random): string {
   return `M20 80${loops.join('')}`;
 }
 
-/** Gives a practice a company name, pictures and signed reports, made by the app's own rules. */
+/** Gives a practice a letterhead, pictures and signed reports, made by the app's own rules. */
 export async function furnish(
   practice: readonly Entry[],
   known: readonly Entry[],
   today: Day,
 ): Promise<{ entries: Entry[]; files: DemoFile[] }> {
   const random = seededRandom(11);
-  const files: DemoFile[] = [];
-  for (const scene of SCENES) {
-    const bytes = await drawPicture(scene);
-    files.push({
-      key: mediaKeyFor(createHash('sha256').update(bytes).digest('hex')),
-      type: 'image/jpeg',
-      bytes,
-    });
-  }
+  const logo = pictureFile(await drawLogo());
+  const files = [...(await Promise.all(SCENES.map(drawPicture))).map(pictureFile), logo];
 
   const withPicture = (entry: Entry): Entry[] => {
     if (entry.entity !== 'finding') return [entry];
@@ -63,6 +62,7 @@ export async function furnish(
       id: COMPANY_ID,
       updatedAt: `${plusDays(today, -400)}T09:00:00.000Z`,
       name: 'Morgan Safety Consulting',
+      logo: { key: logo.key, ...LOGO },
     },
   };
   // Reports are signed as they stood on their day, before any follow-up.

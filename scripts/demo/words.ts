@@ -28,9 +28,8 @@ export const PEOPLE = list(`Amara Okafor, Ben Whitaker, Chloé Martin, Daniel Re
 export const INSPECTIONS = list(`Annual safety audit, Fire risk assessment, Quarterly walk-through,
   Machinery safety check, Workplace inspection, Hazardous substances review`);
 
-export const PLACES =
-  list(`Loading bay, Workshop, Plant room, Main corridor, Warehouse aisle 4, Staff kitchen,
-  Yard, First-floor office`);
+export const PLACES = list(`Loading bay, Workshop, Plant room, Goods-in, Warehouse aisle 4, Packing hall,
+  Dispatch, Maintenance store`);
 
 export const DOCUMENTS = list(`Fire safety certificate, Liability insurance, Electrical installation report,
   Emergency plan, Asbestos register, Water hygiene assessment, Waste carrier licence, Gas safety record`);
