@@ -66,6 +66,29 @@ test('field cases 3 and 4: every orientation ends upright, transparency white, a
   expect(pdf.images.map(cornersOf)).toEqual([...Array(8).fill(UPRIGHT), Array(4).fill('white')]);
 });
 
+test('field case 3: one real photo in all eight orientations gives eight like pictures', async ({
+  page,
+  account,
+}) => {
+  const names = [1, 2, 3, 4, 5, 6, 7, 8].map((turn) => `Landscape_${turn}.jpg`);
+  test.skip(!sample(names[0]), 'Needs the real photos in SAMPLES_DIR.');
+  await choosePhotos(
+    page,
+    names.map((name) => ({ name, mimeType: 'image/jpeg', buffer: sample(name) })),
+  );
+  const upright = await inspectImage(sample(names[0]));
+  const points = [0.03, 0.3, 0.7, 0.97].flatMap((x) => [0.03, 0.15, 0.85, 0.97].map((y) => [x, y]));
+  const distance = (image) =>
+    points.reduce((sum, [x, y]) => sum + Math.abs(image.colorAt(x, y)[2] - upright.colorAt(x, y)[2]), 0) /
+    points.length;
+
+  const stored = await uploaded(page, account, 8);
+  await button(page, 'Save').click();
+  const printed = (await exportPdf(page)).images;
+  expect(printed).toHaveLength(8);
+  for (const image of [...stored, ...printed]) expect(distance(image)).toBeLessThan(20);
+});
+
 test('field case 4: HEIC becomes a JPEG whatever its name and type', async ({ page, account }) => {
   const buffer = sample('IMG_5195.HEIC');
   test.skip(!buffer, 'Needs a real HEIC file in SAMPLES_DIR: sharp cannot write one.');
