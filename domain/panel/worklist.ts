@@ -41,13 +41,13 @@ const hasStatus = (item: Item, status: Status | undefined): boolean =>
       ? countsAs(item, status)
       : item.urgency !== 'done' && (item.urgency !== 'later' || item.kind === 'finding');
 
-const searchTexts = new WeakMap<Item['record'], string>();
+const searchTexts = new WeakMap<Item['record'], { clientName: string; text: string }>();
 
-function searchText(item: Item): string {
-  let text = searchTexts.get(item.record);
-  if (text === undefined) {
-    searchTexts.set(item.record, (text = fold(`${titleOf(item)} ${personOf(item)} ${detailOf(item)}`)));
-  }
+function searchText(item: Item, clientName = ''): string {
+  const known = searchTexts.get(item.record);
+  if (known?.clientName === clientName) return known.text;
+  const text = fold(`${titleOf(item)} ${personOf(item)} ${detailOf(item)} ${clientName}`);
+  searchTexts.set(item.record, { clientName, text });
   return text;
 }
 
@@ -63,24 +63,37 @@ function byLateness(data: Dataset, status: Status | undefined): (a: Item, b: Ite
 }
 
 /** The items of these clients that pass the filter, in working order. */
-export function worklist(data: Dataset, summaries: readonly ClientSummary[], filter: WorkFilter): Item[] {
-  const { status, kind, risk, week, text } = filter;
+export function worklist(
+  data: Dataset,
+  summaries: readonly ClientSummary[],
+  filter: Omit<WorkFilter, 'text'>,
+): Item[] {
+  const { status, kind, risk, week } = filter;
   const lastDay = week && plusDays(week, 6);
   const person = filter.person && personKey(filter.person);
-  const matches = text?.trim() ? matcher(text) : undefined;
   const found: Item[] = [];
-  for (const { client, items } of summaries) {
-    const clientText = matches && fold(client.name);
+  for (const { items } of summaries) {
     for (const item of items) {
       if (week && !status ? item.urgency === 'done' : !hasStatus(item, status)) continue;
       if (week && lastDay && !(item.due && item.due >= week && item.due <= lastDay)) continue;
       if (kind && item.kind !== kind) continue;
       if (risk && !(item.kind === 'finding' && item.record.riskLevelId === risk)) continue;
       if (person && personKey(personOf(item)) !== person) continue;
-      if (!matches || matches(`${searchText(item)} ${clientText}`)) found.push(item);
+      found.push(item);
     }
   }
   return found.sort(byLateness(data, status));
+}
+
+/** Narrows a worklist by the items' own words and their clients' names, with no need to sort it again. */
+export function searchItems(
+  data: Dataset,
+  items: readonly Item[],
+  text: string | undefined,
+): readonly Item[] {
+  if (!text?.trim()) return items;
+  const matches = matcher(text);
+  return items.filter((item) => matches(searchText(item, data.get('client', item.record.clientId)?.name)));
 }
 
 /** Everyone who has something with this status, once each, in alphabetical order. */

@@ -11,7 +11,7 @@ import { paramsFrom, stateFrom } from '@/domain/panel/address';
 import { filterClients, keepPlaces, SORTS, sortClients, type Sort } from '@/domain/panel/clientList';
 import { outlookOf } from '@/domain/panel/outlook';
 import { summariesOf, totalsOf } from '@/domain/panel/summary';
-import { peopleOf, titleOf, worklist } from '@/domain/panel/worklist';
+import { peopleOf, searchItems, titleOf, worklist } from '@/domain/panel/worklist';
 import { schemas, type Entry } from '@/domain/records';
 import { COUNTS, nextReview, urgencyOf } from '@/domain/status';
 import { Table, type Row } from '@/domain/table';
@@ -212,6 +212,15 @@ describe('a small practice', () => {
     for (const query of ['BACKEREI', '  gross   bäck ', 'lodz']) {
       expect(names(filterClients(rows, query, false))).toEqual(['Bäckerei Groß']);
     }
+  });
+
+  test('the worklist’s search follows a client’s new name', () => {
+    const { data, run } = practice();
+    const [summary] = summariesOf(data, today, 'en');
+    const items = worklist(data, [summary!], {});
+    expect(searchItems(data, items, 'grosse')).toEqual([]);
+    run(save('client', summary!.client.id, { name: 'Größe' }));
+    expect(searchItems(data, items, `grosse ${titleOf(items[0]!)}`)).toContain(items[0]);
   });
 
   test('every column sorts both ways, with empty cells last', () => {

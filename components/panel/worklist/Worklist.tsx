@@ -1,9 +1,9 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { NO_WORK_FILTER } from '@/domain/panel/address';
-import { titleOf, worklist } from '@/domain/panel/worklist';
+import { searchItems, titleOf, worklist } from '@/domain/panel/worklist';
 import type { Item } from '@/domain/status';
 import { useDataset } from '@/hooks/useDataset';
 import { useFormat } from '@/hooks/useFormat';
@@ -20,18 +20,20 @@ import { Tick } from './Tick';
 const keyOf = (item: Item): string => item.record.id;
 
 /** The items of all clients, most overdue first. Only ticked findings that are still listed are acted on. */
-export function Worklist({ summaries, state, change, openClient, lead }: ListProps): ReactElement {
+export const Worklist = memo(function Worklist(props: ListProps): ReactElement {
+  const { summaries, state, change, openClient, lead } = props;
   const { t } = useTranslation();
   const format = useFormat();
   const data = useDataset();
   const { phone, desktop, wide } = useWidth();
   const { status, kind, risk, person, week, text } = state;
-  const items = useMemo(
-    () => worklist(data, summaries, { status, kind, risk, person, week, text }),
-    [data, summaries, status, kind, risk, person, week, text],
+  const listed = useMemo(
+    () => worklist(data, summaries, { status, kind, risk, person, week }),
+    [data, summaries, status, kind, risk, person, week],
   );
+  const items = useMemo(() => searchItems(data, listed, text), [data, listed, text]);
   const findings = useMemo(
-    () => items.flatMap((item) => (item.kind === 'finding' ? item.record : [])),
+    () => items.filter((item) => item.kind === 'finding').map(({ record }) => record),
     [items],
   );
   const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set());
@@ -110,4 +112,4 @@ export function Worklist({ summaries, state, change, openClient, lead }: ListPro
       )}
     </View>
   );
-}
+});
