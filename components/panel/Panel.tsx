@@ -39,7 +39,8 @@ const Board = memo(function Board({ summaries, state: asked, change }: BoardProp
   const { desktop } = useWidth();
   const selected = desktop ? summaries.find(({ client }) => client.id === asked.client) : undefined;
   const view = desktop && asked.view === 'outlook' ? 'clients' : asked.view;
-  const state = { ...asked, view, client: selected?.client.id };
+  const client = selected?.client.id;
+  const state = useMemo(() => ({ ...asked, view, client }), [asked, view, client]);
   const totals = useMemo(() => totalsOf(summaries), [summaries]);
   const searchRef = useRef<TextInput>(null);
 
@@ -67,7 +68,14 @@ const Board = memo(function Board({ summaries, state: asked, change }: BoardProp
   );
 
   const tiles = <Tiles totals={totals} state={state} change={change} />;
-  const toolbar = <Toolbar state={state} change={change} searchRef={searchRef} />;
+  const toolbar = (
+    <Toolbar
+      view={view}
+      search={view === 'clients' ? state.q : (state.text ?? '')}
+      change={change}
+      searchRef={searchRef}
+    />
+  );
   const outlook = (
     <Outlook
       summaries={summaries}

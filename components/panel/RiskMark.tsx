@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import type { RiskLevel } from '@/domain/records';
-import { Box, Words } from './plain';
+import { Box, Words } from '@/components/ui/plain';
 
 /** A risk level as a dot and its label. In a long list, filled pills would drown out what is late. */
 export const RiskMark = ({ level }: { level: RiskLevel }): ReactElement => (
   <Box className="max-w-full flex-row items-center gap-1.5">
-    <Box className="h-2.5 w-2.5 rounded-full border border-black/10" color={level.color} />
+    <Box
+      className="h-2.5 w-2.5 rounded-full border border-black/10"
+      style={{ backgroundColor: level.color }}
+    />
     <Words className="type-label shrink text-ink web:hyphens-auto">{level.label}</Words>
   </Box>
 );

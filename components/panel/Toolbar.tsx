@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { Chips } from '@/components/ui/Chips';
@@ -8,13 +8,14 @@ import { useWidth } from '@/hooks/useWidth';
 import type { ChangePanel } from './usePanelState';
 
 interface Props {
-  state: PanelState;
+  view: PanelState['view'];
+  search: string;
   change: ChangePanel;
   searchRef: Ref<TextInput>;
 }
 
 /** Chooses the list and searches it. From 1024 px the outlook stands beside the list instead. */
-export function Toolbar({ state: { view, q, text = '' }, change, searchRef }: Props): ReactElement {
+export const Toolbar = memo(function Toolbar({ view, search, change, searchRef }: Props): ReactElement {
   const { t } = useTranslation();
   const { phone, desktop } = useWidth();
   const views = VIEWS.filter((one) => one !== 'outlook' || !desktop);
@@ -31,11 +32,11 @@ export function Toolbar({ state: { view, q, text = '' }, change, searchRef }: Pr
         <SearchBox
           ref={searchRef}
           label={t(view === 'clients' ? 'panel.searchClients' : 'panel.searchItems')}
-          value={view === 'clients' ? q : text}
+          value={search}
           onChangeText={(typed) => change(view === 'clients' ? { q: typed } : { text: typed }, 'passing')}
           className="md:min-w-56 md:flex-1"
         />
       )}
     </View>
   );
-}
+});

@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { colors, tones, type Tone } from '@/config/theme';
 import { useRightToLeft } from '@/hooks/useRightToLeft';
+import { Box } from './plain';
 
 interface Props {
   icon: LucideIcon;
@@ -14,15 +15,20 @@ interface Props {
 
 const flipped = { transform: [{ scaleX: -1 }] };
 
-/** A decorative Lucide icon, hidden from screen readers. */
-export function Icon({ icon: Glyph, size = 18, color = colors.ink.soft, mirror }: Props): ReactElement {
-  const rightToLeft = useRightToLeft();
-  return (
-    <View aria-hidden style={mirror && rightToLeft ? flipped : undefined}>
-      <Glyph size={size} color={color} />
-    </View>
-  );
+function Mirrored({ children }: { children: ReactNode }): ReactElement {
+  return <View style={useRightToLeft() ? flipped : undefined}>{children}</View>;
 }
+
+/** A decorative Lucide icon, hidden from screen readers. */
+export const Icon = memo(function Icon(props: Props): ReactElement {
+  const { icon: Glyph, size = 18, color = colors.ink.soft, mirror } = props;
+  const glyph = <Glyph size={size} color={color} />;
+  return (
+    <Box aria-hidden className="relative">
+      {mirror ? <Mirrored>{glyph}</Mirrored> : glyph}
+    </Box>
+  );
+});
 
 const brand = { text: colors.brand.DEFAULT, fill: colors.brand.tint, border: colors.brand.edge };
 

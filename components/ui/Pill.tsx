@@ -5,9 +5,9 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { inkOn, tones, type Tone } from '@/config/theme';
 import { Icon } from './Icon';
+import { Box } from './plain';
 import { Text } from './Text';
 
 export const toneIcons: Record<Tone, LucideIcon> = {
@@ -34,26 +34,26 @@ export function StatusPill({
 }): ReactElement {
   const { text, fill, border } = tones[tone];
   return (
-    <View className={WRAP}>
-      <View className={PILL} style={{ backgroundColor: fill, borderColor: border }}>
+    <Box className={WRAP}>
+      <Box className={PILL} style={{ backgroundColor: fill, borderColor: border }}>
         <Icon icon={icon ?? toneIcons[tone]} size={13} color={text} />
         <Text variant="label" numberOfLines={1} className="shrink" style={{ color: text }}>
           {label}
         </Text>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
 /** A risk level's label, legible on whatever colour the user gave it. */
 export function RiskPill({ label, color }: { label: string; color: string }): ReactElement {
   return (
-    <View className={WRAP}>
-      <View className={`${PILL} border-black/10`} style={{ backgroundColor: color }}>
+    <Box className={WRAP}>
+      <Box className={`${PILL} border-black/10`} style={{ backgroundColor: color }}>
         <Text variant="label" numberOfLines={1} className="shrink" style={{ color: inkOn(color) }}>
           {label}
         </Text>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { SelectControl } from '@/components/ui/controls/SelectControl';
@@ -39,7 +39,8 @@ function SortChoice({ sort, change }: { sort: Sort; change: ChangePanel }): Reac
 }
 
 /** One row per client: a table from 1024 px, cards below. */
-export function ClientList({ summaries, state, change, openClient, lead }: ListProps): ReactElement {
+export const ClientList = memo(function ClientList(props: ListProps): ReactElement {
+  const { summaries, state, change, openClient, lead } = props;
   const { t } = useTranslation();
   const texts = useRowTexts();
   const rows = useClientRows(summaries, state);
@@ -86,4 +87,4 @@ export function ClientList({ summaries, state, change, openClient, lead }: ListP
       />
     </View>
   );
-}
+});

@@ -2,7 +2,7 @@ import { memo, useCallback, type ReactElement } from 'react';
 import { COUNTS } from '@/domain/status';
 import { excerpt } from '@/reports/text';
 import { keyRow } from '../keyMarks';
-import { Box, Line, Press, Words } from '../plain';
+import { Box, Line, Press, Words } from '@/components/ui/plain';
 import { RiskMark } from '../RiskMark';
 import { columnWidths, DATE_COLUMNS, type RowProps } from './columns';
 
@@ -34,8 +34,9 @@ export const ClientRow = memo(function ClientRow(props: RowProps): ReactElement 
           tabIndex={selected || index === 0 ? 0 : -1}
           onPress={open}
           {...keyRow(client.id, index)}
-          className={`ring-inside min-h-14 grow justify-center border-s-4 py-2 pe-1 ps-3 ${selected ? 'border-brand' : 'border-transparent'}`}
+          className="ring-inside relative min-h-14 grow justify-center py-2 pe-1 ps-4"
         >
+          {selected && <Box className="absolute bottom-0 start-0 top-0 w-1 bg-brand" />}
           <Words className="type-strong">{client.name}</Words>
           {!!client.note && (
             <Words className="type-caption max-xl:hidden">{excerpt(client.note, NOTE_LENGTH)}</Words>

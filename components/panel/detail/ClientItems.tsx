@@ -21,6 +21,9 @@ const headings = {
   done: 'status.done',
 } as const;
 
+/** As many as fit under the client's counts in a browser on a full-HD screen. */
+const LINES_IN_VIEW = 6;
+
 type Line = { key: string } & ({ urgency: Urgency; size: number } | { item: Item; index: number });
 
 function linesOf(items: readonly Item[]): Line[] {
@@ -50,6 +53,7 @@ export function ClientItems({ summary, show, onShow, lead }: Props): ReactElemen
   return (
     <FlatList
       {...LIST_WINDOW}
+      initialNumToRender={LINES_IN_VIEW}
       data={lines}
       className="web:[scrollbar-width:thin]"
       ListHeaderComponent={

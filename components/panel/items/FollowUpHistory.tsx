@@ -33,7 +33,8 @@ export function FollowUpHistory({ findingId }: { findingId: string }): ReactElem
     <View className="gap-2">
       <Text variant="label">{t('followUp.history')}</Text>
       {followUps.map((one) => (
-        <View key={one.id} className="border-s-2 border-slate-300 ps-3">
+        <View key={one.id} className="ps-3.5">
+          <View className="absolute bottom-0 start-0 top-0 w-0.5 bg-slate-300" />
           {changesOf(one).map((change) => (
             <Text key={change} className="font-medium">
               {change}

@@ -1,18 +1,21 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import type { BoxProps, LineProps, PressProps, WordsProps } from './plain';
+import type { BoxProps, DataSet, LineProps, PressProps, WordsProps } from './plain';
 
 /** React Native's layout defaults, which any other class overrides. */
 const VIEW = 'flex min-w-0 [:where(&)]:shrink-0 [:where(&)]:flex-col';
 
-export const Box = ({ className, color, ...props }: BoxProps): ReactElement => (
-  <div {...props} className={`${VIEW} ${className}`} style={color ? { backgroundColor: color } : undefined} />
+const attributesOf = (dataSet: DataSet | undefined): DataSet | undefined =>
+  dataSet && Object.fromEntries(Object.entries(dataSet).map(([name, value]) => [`data-${name}`, value]));
+
+export const Box = ({ className, dataSet, ...props }: BoxProps): ReactElement => (
+  <div {...props} {...attributesOf(dataSet)} className={`${VIEW} ${className}`} />
 );
 
-export const Press = ({ className, dataSet = {}, onPress, ...props }: PressProps): ReactElement => (
+export const Press = ({ className, dataSet, onPress, ...props }: PressProps): ReactElement => (
   <button
     type="button"
     {...props}
-    {...Object.fromEntries(Object.entries(dataSet).map(([name, value]) => [`data-${name}`, value]))}
+    {...attributesOf(dataSet)}
     className={`${VIEW} ${className}`}
     onClick={(event) => {
       event.stopPropagation();
@@ -39,8 +42,6 @@ export function Line({ className, onPress, onHeight, ...props }: LineProps): Rea
   );
 }
 
-export const Words = ({ className, children }: WordsProps): ReactElement => (
-  <span dir="auto" className={`break-words [:where(&)]:min-w-0 ${className}`}>
-    {children}
-  </span>
+export const Words = ({ className, ...props }: WordsProps): ReactElement => (
+  <span dir="auto" {...props} className={`break-words [:where(&)]:min-w-0 ${className}`} />
 );

@@ -1,22 +1,28 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, Text, View } from 'react-native';
 
-// The few elements that the table's rows are made of. A keystroke draws a screenful of rows anew, which
+// The few elements that the panel's rows are made of. A keystroke draws a screenful of rows anew, which
 // in a browser is several times faster with its own elements than with react-native-web's.
+
+export type DataSet = Record<string, string | number | boolean>;
 
 export interface BoxProps {
   className: string;
   role?: 'cell';
-  color?: string;
+  'aria-hidden'?: boolean;
+  dataSet?: DataSet;
+  style?: { backgroundColor: string; borderColor?: string };
   children?: ReactNode;
 }
 
 export interface PressProps {
   className: string;
-  'aria-label': string;
+  'aria-label'?: string;
   'aria-current'?: boolean;
-  tabIndex: 0 | -1;
-  dataSet?: Record<string, string | number>;
+  'aria-expanded'?: boolean;
+  'aria-pressed'?: boolean;
+  tabIndex?: 0 | -1;
+  dataSet?: DataSet;
   onPress: () => void;
   children: ReactNode;
 }
@@ -32,12 +38,11 @@ export interface LineProps {
 
 export interface WordsProps {
   className: string;
+  style?: { color: string };
   children: string;
 }
 
-export const Box = ({ color, ...props }: BoxProps): ReactElement => (
-  <View {...props} style={color ? { backgroundColor: color } : undefined} />
-);
+export const Box = (props: BoxProps): ReactElement => <View {...props} />;
 
 export const Press = (props: PressProps): ReactElement => <Pressable role="button" {...props} />;
 
