@@ -51,7 +51,9 @@ export const countsAs = (item: Item, count: CountName): boolean =>
   count === 'open' ? item.kind === 'finding' && item.urgency !== 'done' : item.urgency === count;
 
 /** The key, under `status`, of the word on an item's badge. */
-export function statusName(item: Pick<Item, 'kind' | 'urgency'>): CountName | 'done' | 'expired' | 'dueSoon' | 'valid' {
+export function statusName(
+  item: Pick<Item, 'kind' | 'urgency'>,
+): CountName | 'done' | 'expired' | 'dueSoon' | 'valid' {
   if (item.kind === 'finding') return item.urgency === 'later' ? 'open' : item.urgency;
   return item.urgency === 'overdue' ? 'expired' : item.urgency === 'upcoming' ? 'dueSoon' : 'valid';
 }

@@ -1,12 +1,44 @@
-import en from './en';
-
-export type Messages = typeof en;
-
-/** Loaded on demand, so that the web app fetches only the language in use. */
-const files: Record<string, () => Promise<{ default: object }>> = {
-  en: async () => ({ default: en }),
+const files = {
+  ar: () => import('./ar.json'),
+  bg: () => import('./bg.json'),
+  cs: () => import('./cs.json'),
+  da: () => import('./da.json'),
+  de: () => import('./de.json'),
+  el: () => import('./el.json'),
+  en: () => import('./en.json'),
+  es: () => import('./es.json'),
+  et: () => import('./et.json'),
+  fi: () => import('./fi.json'),
+  fr: () => import('./fr.json'),
+  ga: () => import('./ga.json'),
+  he: () => import('./he.json'),
+  hi: () => import('./hi.json'),
+  hr: () => import('./hr.json'),
+  hu: () => import('./hu.json'),
+  id: () => import('./id.json'),
+  it: () => import('./it.json'),
+  ja: () => import('./ja.json'),
+  ko: () => import('./ko.json'),
+  lt: () => import('./lt.json'),
+  lv: () => import('./lv.json'),
+  mt: () => import('./mt.json'),
+  nb: () => import('./nb.json'),
+  nl: () => import('./nl.json'),
+  pl: () => import('./pl.json'),
+  pt: () => import('./pt.json'),
+  ro: () => import('./ro.json'),
+  ru: () => import('./ru.json'),
+  sk: () => import('./sk.json'),
+  sl: () => import('./sl.json'),
+  sr: () => import('./sr.json'),
+  sv: () => import('./sv.json'),
+  th: () => import('./th.json'),
+  tr: () => import('./tr.json'),
+  uk: () => import('./uk.json'),
+  vi: () => import('./vi.json'),
+  zh: () => import('./zh.json'),
 };
 
-export async function loadMessages(language: string): Promise<Messages> {
-  return (await (files[language] ?? files.en!)()).default as Messages;
-}
+/** Loads on demand, so that the web app fetches only the language in use. */
+export const loadMessages = async (language: keyof typeof files): Promise<object> =>
+  (await files[language]()).default;

@@ -20,7 +20,7 @@ const SHARED = [
   'scripts/build.ts',
 ];
 const WEB = ['app', 'assets', 'components', 'hooks', 'public', 'services'];
-const WEB_SETUP = ['app.json', 'babel.config.js', 'metro.config.js', 'tailwind.config.js'];
+const WEB_SETUP = ['app.json', 'app.config.js', 'babel.config.js', 'metro.config.js', 'tailwind.config.js'];
 
 const filesIn = (path: string): string[] =>
   statSync(path).isDirectory()

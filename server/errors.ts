@@ -1,7 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ValidationError, type AnyObjectSchema, type InferType } from 'yup';
 import { RuleError, type RuleCode } from '@/domain/errors';
-import en from '@/locales/en';
+import en from '@/locales/en.json';
 import { english } from './translator';
 
 export type ErrorCode = keyof typeof en.serverErrors | RuleCode | 'unknown';

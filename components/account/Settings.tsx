@@ -134,7 +134,7 @@ export function Settings(): ReactElement {
       {!mailDelivered && <Notice tone="upcoming" message={t('reminders.notDelivered')} />}
       <Section title={t('settings.profile')} icon={UserIcon}>
         <Columns>
-          <FormText control={control} name="name" label={t('fields.name')} autoComplete="name" />
+          <FormText control={control} name="name" label={t('fields.personName')} autoComplete="name" />
           <LanguageSelect onChosen={(language) => changeProfile({ language })} />
         </Columns>
         <Columns>

@@ -43,7 +43,7 @@ export function SignUp(): ReactElement {
       <FormText
         control={control}
         name="name"
-        label={t('fields.name')}
+        label={t('fields.personName')}
         autoComplete="name"
         autoCapitalize="words"
         onSubmitEditing={() => setFocus('email')}

@@ -117,7 +117,7 @@ export function SyncDetails(): ReactElement {
               key={op.id}
               first={index + uploading.length === 0}
               {...describe(op.entity, op.entityId)}
-              {...(op.tombstone && { subtitle: t('sync.deleted') })}
+              {...(op.tombstone && { subtitle: t('common.deleted') })}
             />
           ))}
         </Section>

@@ -31,7 +31,7 @@ export function ClientEditor(): ReactElement {
       onDelete={() => deleteClient(id)}
       onDeleted={() => router.dismissTo('/')}
     >
-      <Section title={t('editor.details')} icon={kindIcons.client}>
+      <Section title={t('common.details')} icon={kindIcons.client}>
         <Columns>
           <FormText
             control={control}

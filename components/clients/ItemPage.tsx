@@ -40,7 +40,7 @@ export function ItemPage<Values extends object>(props: Props<Values>): ReactElem
       back={fileHref(editor.clientId, kind)}
       onDelete={() => askAndDelete(name, remove(kind, editor.id))}
     >
-      <Section title={t('editor.details')} icon={kindIcons[kind]} action={badge}>
+      <Section title={t('common.details')} icon={kindIcons[kind]} action={badge}>
         {children}
       </Section>
       {client && <ReminderWarning client={client} />}

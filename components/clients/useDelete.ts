@@ -20,5 +20,5 @@ export function useDelete(): (name: string, command: Command, losses?: string[])
       message: [...losses, t('editor.deleteHint')].join('\n\n'),
       action: t('common.delete'),
       danger: true,
-    })) && run(command, { done: t('editor.deleted') });
+    })) && run(command, { done: t('common.deleted') });
 }

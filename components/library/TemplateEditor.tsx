@@ -26,7 +26,7 @@ export function TemplateEditor(): ReactElement {
       back="/library"
       onDelete={() => askAndDelete(editor.stored.text, remove('findingTemplate', editor.id))}
     >
-      <Section title={t('editor.details')} icon={BookOpen}>
+      <Section title={t('common.details')} icon={BookOpen}>
         <FormText control={control} name="text" label={t('fields.description')} multiline />
         <FormChips
           control={control}

@@ -34,7 +34,7 @@ export function Banners(): ReactElement | null {
       {returned && (
         <Notice message={t('sync.returned')}>
           <Button
-            label={t('sync.details')}
+            label={t('common.details')}
             variant="secondary"
             onPress={() => router.navigate('/settings/sync')}
           />

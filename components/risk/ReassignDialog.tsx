@@ -19,7 +19,7 @@ export function ReassignDialog({ level, onClose }: { level: RiskLevel; onClose: 
   const [replacement, setReplacement] = useState<string>();
   const others = riskLevelsOf(data).filter(({ id }) => id !== level.id);
   const reassign = async () =>
-    (await run(deleteRiskLevel(level.id, replacement), { done: t('editor.deleted') })) && onClose();
+    (await run(deleteRiskLevel(level.id, replacement), { done: t('common.deleted') })) && onClose();
   return (
     <Dialog
       title={t('editor.deleteTitle', { name: level.label })}

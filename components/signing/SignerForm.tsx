@@ -44,7 +44,7 @@ export function SignerForm({ signer, collected, within }: Props): ReactElement {
       )}
       <View className="flex-row flex-wrap gap-3">
         <TextField
-          label={t('fields.name')}
+          label={t('fields.personName')}
           value={name}
           autoCapitalize="words"
           autoCorrect={false}

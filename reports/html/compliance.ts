@@ -32,7 +32,7 @@ function columnsOf({ t }: ReportLocale, kind: ItemKind): Column[] {
     ],
     document: [date(t('fields.expiresOn'))],
     device: [date(t('fields.lastReview')), date(t('fields.nextReview'))],
-    qualification: [{ title: t('fields.name'), width: 204 }, date(t('fields.expiresOn'))],
+    qualification: [{ title: t('fields.personName'), width: 204 }, date(t('fields.expiresOn'))],
   };
   return [{ title: t(`kind.${kind}`) }, ...details[kind], { title: t('fields.status'), width: 108 }];
 }

@@ -14,7 +14,7 @@ const BESIDE = { width: 330, height: 238 };
 const BESIDE_LENGTH = 700;
 
 export const findingName = ({ t, number }: ReportLocale, index: number): string =>
-  t('report.finding', { number: number(index + 1) });
+  t('finding.numbered', { number: number(index + 1) });
 
 export const photoName = (locale: ReportLocale, finding: number, photo: number): string =>
   `${findingName(locale, finding)} – ${locale.t('report.photo', { number: locale.number(photo + 1) })}`;

@@ -43,5 +43,5 @@ export function signatureSection(locale: ReportLocale, { signatures, fingerprint
   const seal = fingerprint
     ? markup`<p class="label">${t('report.fingerprint')}</p><p dir="ltr">${spacedFingerprint(fingerprint)}</p>`
     : markup`<p class="draft">${t('report.draftNote')}</p>`;
-  return markup`<section class="keep"><h2>${t('report.signatures')}</h2>${rows}<div class="seal">${seal}</div></section>`;
+  return markup`<section class="keep"><h2>${t('signing.signatures')}</h2>${rows}<div class="seal">${seal}</div></section>`;
 }

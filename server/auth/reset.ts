@@ -30,7 +30,7 @@ export async function sendResetLink(
     .values({ token_hash: hashToken(token), user_id: user.id, expires_at: expiry })
     .execute();
 
-  const t = await translator(language);
+  const t = translator(language);
   const link = `${publicUrl}/reset-password?token=${token}&lang=${language}`;
   const [subject, body, ignore] = [t('resetMail.subject'), t('resetMail.body'), t('resetMail.ignore')];
   const direction = isRightToLeft(language) ? 'rtl' : 'ltr';

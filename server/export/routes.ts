@@ -23,7 +23,7 @@ export const exportRoutes: Routes = async (app, deps) => {
       .where('id', '=', account.id)
       .executeTakeFirstOrThrow();
     const language = matchLanguage(request.language ?? '') ?? user.language;
-    const locale = reportLocale(await translator(language), language, request.country ?? user.country);
+    const locale = reportLocale(translator(language), language, request.country ?? user.country);
     const file = await wordFile(request, photos, locale);
     const name = encodeName(reportFileName(request.content, 'docx'));
     return reply

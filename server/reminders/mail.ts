@@ -21,9 +21,9 @@ export interface Letter {
 }
 
 /** In the owner's language, with replies going to the owner. Soonest first. */
-export async function reminderMail({ owner, recipient, client, company, items }: Letter): Promise<Mail> {
+export function reminderMail({ owner, recipient, client, company, items }: Letter): Mail {
   const { language, country, email } = owner;
-  const { t, day, rightToLeft } = reportLocale(await translator(language), language, country);
+  const { t, day, rightToLeft } = reportLocale(translator(language), language, country);
   /** A name in the other writing direction is isolated, or it would drag its neighbours along. */
   const name = (text: string, length = NAME_LENGTH): string => {
     const line = excerpt(text, length);

@@ -101,7 +101,7 @@ export async function sendEnvelope(
         .execute(),
     );
   try {
-    await mailer.send({ ...(await reminderMail(letter)), messageId });
+    await mailer.send({ ...reminderMail(letter), messageId });
   } catch (error) {
     await record({ state: 'failed', attempts, send_at: retryAt(clock().toISOString(), attempts) });
     throw error;

@@ -50,7 +50,7 @@ export async function createTeam(trx: Db, owner: UserRow, now: Date): Promise<vo
     })
     .execute();
 
-  const t = await translator(owner.language);
+  const t = translator(owner.language);
   const levels = (['low', 'medium', 'high'] as const).map((level, index): Change => {
     const id = randomUUID();
     const look = { label: t(`risk.${level}`), color: riskColors[level] };

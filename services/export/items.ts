@@ -28,5 +28,9 @@ export async function exportCalendar(data: Dataset, items: readonly Item[]): Pro
 export async function exportCsv(data: Dataset, items: readonly Item[]): Promise<Delivery> {
   const { csvOf } = await import('@/reports/csv');
   const csv = csvOf(data, items, i18next.t, getLocales()[0].decimalSeparator === ',');
-  return deliverText(csv, fileName([i18next.t('csv.fileName'), dayOf(new Date())], 'csv'), 'text/csv');
+  return deliverText(
+    csv,
+    fileName([i18next.t('panel.views.worklist'), dayOf(new Date())], 'csv'),
+    'text/csv',
+  );
 }

@@ -1,6 +1,6 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
-import en from '@/locales/en';
+import en from '@/locales/en.json';
 import { PASSWORD } from '../server/support';
 import { seedInspection } from '../support/inspection';
 import { expect, expectAccessible, openAs, PHONE, pullAll, pushAll, test, upsert } from './support';
@@ -81,8 +81,7 @@ test('check 11: a valid code joins the team; an invalid one makes no account', a
 
 for (const language of ['de', 'ar']) {
   test(`a password is reset in the app's language: ${language}`, async ({ page, server, account }) => {
-    const file = `locales/${language}.json`;
-    const texts: typeof en = existsSync(file) ? JSON.parse(readFileSync(file, 'utf8')) : en;
+    const texts: typeof en = JSON.parse(readFileSync(`locales/${language}.json`, 'utf8'));
     await page.goto('/sign-in');
     await field(page, 'Language').selectOption(language);
     await expect(page.locator('html')).toHaveAttribute('lang', language);

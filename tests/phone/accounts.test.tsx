@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import { languages } from '@/config/languages';
-import en from '@/locales/en';
+import en from '@/locales/en.json';
 import { syncNow } from '@/services/sync';
 import {
   device,

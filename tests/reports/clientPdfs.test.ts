@@ -27,7 +27,7 @@ test('the compliance PDF has the three counts and every item as it stands now', 
     entry('qualification', 'q', { title: 'First aid', staffName: 'Ola', expiresOn: '2028-03-01' }),
     entry('document', 'other', { clientId: 'x', title: 'Of another client' }),
   ]);
-  const document = complianceDocument(data, 'c', TODAY, await localeOf());
+  const document = complianceDocument(data, 'c', TODAY, localeOf());
   const { text } = await readPdf(await print(document));
 
   expect(document.fileName).toBe('Alpha Foods - Compliance status - 2027-01-06.pdf');
@@ -64,7 +64,7 @@ test.each([
     const image = await sharp({ create: { width, height, channels: 3, background: 'white' } })
       .jpeg()
       .toBuffer();
-    const document = planDocument(data, plan.record, TODAY, await localeOf(language));
+    const document = planDocument(data, plan.record, TODAY, localeOf(language));
     const pdf = await readPdf(await print(document, new Map([['full', image]])));
 
     const [box] = pdf.images;

@@ -138,7 +138,7 @@ test('pasted markup, controls, symbols and mixed directions stay text', async ()
   const pasted = 'a\fb\u0000\ud800 <b>&" &amp; <img src="x"> =1+1 ≥ 5 kΩ ✓ 🔥\nالرقم 12345 تالف';
   const report = signedReport([finding({ description: pasted, risk: { label: '</div>"', color: '#fff' } })]);
   report.content.inspection.title = '<style>*{display:none}</style>';
-  expect(settingOf(inspectionDocument(report, await localeOf()), new Set()).uncovered).toEqual([]);
+  expect(settingOf(inspectionDocument(report, localeOf()), new Set()).uncovered).toEqual([]);
   const pdf = await read(report);
   expect(pdf.text).toContain('a b <b>&" &amp; <img src="x"> =1+1 ≥ 5 kΩ ✓ 🔥');
   expect(pdf.text).toContain('<style>*{display:none}</style>');

@@ -21,13 +21,13 @@ function expectText(pdf: { text: string }, expected: string) {
 }
 
 test.each(Object.keys(languages))('a report in %s reads back', async (language) => {
-  const locale = await localeOf(language, 'DE');
+  const locale = localeOf(language, 'DE');
   const description = `${languages[language]}\n${SENTENCES[language] ?? SENTENCES.latin}`;
   const document = inspectionDocument(signedReport([finding({ description })]), locale);
   expect(settingOf(document, new Set()).uncovered).toEqual([]);
 
   const pdf = await readPdf(await print(document));
-  const labels = (['report.title', 'report.actions', 'report.signatures', 'fields.client'] as const).map(
+  const labels = (['report.title', 'report.actions', 'signing.signatures', 'fields.client'] as const).map(
     (key) => locale.t(key),
   );
   for (const text of [...description.split('\n'), ...labels, locale.day('2027-03-01')]) expectText(pdf, text);
@@ -37,9 +37,7 @@ test.each(Object.keys(languages))('a report in %s reads back', async (language) 
 
 test.each(['en', 'ar', 'ja'])('every script prints in a report in %s', async (language) => {
   const findings = Object.values(SENTENCES).map((description) => finding({ description }));
-  const pdf = await readPdf(
-    await print(inspectionDocument(signedReport(findings), await localeOf(language))),
-  );
+  const pdf = await readPdf(await print(inspectionDocument(signedReport(findings), localeOf(language))));
   for (const sentence of Object.values(SENTENCES)) expectText(pdf, sentence);
 });
 

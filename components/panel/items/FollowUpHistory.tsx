@@ -21,7 +21,7 @@ export function FollowUpHistory({ findingId }: { findingId: string }): ReactElem
         ['status', status && t(`status.${status}`)],
         ['deadline', deadline && format.day(deadline)],
         ['responsible', responsible],
-        ['risk', riskLevelId && (data.get('riskLevel', riskLevelId)?.label ?? t('editor.deleted'))],
+        ['risk', riskLevelId && (data.get('riskLevel', riskLevelId)?.label ?? t('common.deleted'))],
       ] as const
     ).flatMap(([field, value]) =>
       value === undefined

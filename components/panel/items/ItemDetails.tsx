@@ -50,7 +50,7 @@ export function ItemDetails({ item, compact, openClient }: Props): ReactElement 
       : editorHref(kind, record.id);
   const links = (
     <>
-      <Button label={t('editor.details')} variant="ghost" onPress={() => router.push(href)} />
+      <Button label={t('common.details')} variant="ghost" onPress={() => router.push(href)} />
       {openClient && (
         <Button label={t('kind.client')} variant="ghost" onPress={() => openClient(record.clientId)} />
       )}

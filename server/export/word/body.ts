@@ -132,7 +132,7 @@ function findingBlocks(c: Context, finding: ReportFinding, index: number): Block
     keepNext,
   );
   return [
-    ...write.text(t('report.finding', { number: index + 1 }), { heading: 'Heading2' }),
+    ...write.text(t('finding.numbered', { number: index + 1 }), { heading: 'Heading2' }),
     write.table(
       [1, 1, 1, 1],
       [
@@ -176,7 +176,7 @@ function closing(c: Context, { signatures, fingerprint }: Report): Block[] {
   const { t, write } = c;
   const signed = signatures.map((signature) => signatureCell(c, signature));
   return [
-    ...(signed.length > 0 ? [...heading(c, t('report.signatures')), grid(c, signed)] : []),
+    ...(signed.length > 0 ? [...heading(c, t('signing.signatures')), grid(c, signed)] : []),
     ...(fingerprint
       ? [
           ...write.text(t('report.fingerprint'), {

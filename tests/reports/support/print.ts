@@ -9,8 +9,8 @@ import { manuscriptOf } from '@/services/export/pdf/manuscript';
 
 initSync({ module: readFileSync('node_modules/takumi-pdf/pkg/takumi_pdf_wasm_bg.wasm') });
 
-export const localeOf = async (language = 'en', country = 'GB') =>
-  reportLocale(await translator(language), language, country);
+export const localeOf = (language = 'en', country = 'GB') =>
+  reportLocale(translator(language), language, country);
 
 /** The PDF as the web app's worker makes it. Pictures that are not given count as missing. */
 export async function print(document: PrintDocument, pictures = new Map<string, Uint8Array>()) {
