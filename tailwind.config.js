@@ -25,7 +25,8 @@ const typeScale = {
   '.type-heading': type(18, 26, '700'),
   '.type-title': type(20, 28, '700'),
   '.type-figure': type(24, 32, '700'),
-  '.type-input': type(16, 22, '400'),
+  // Phones do not mirror an input's `left`, and iOS sets its text too low under a line height.
+  '.type-input': { ...type(16, 22, '400'), ...(!web && { textAlign: undefined, lineHeight: undefined }) },
 };
 
 const page = {

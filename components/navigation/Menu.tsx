@@ -11,6 +11,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { activeHref, menu } from '@/config/menu';
 import { colors } from '@/config/theme';
+import { useRightToLeft } from '@/hooks/useRightToLeft';
 import { useWidth } from '@/hooks/useWidth';
 import { Logo } from './Logo';
 
@@ -44,6 +45,7 @@ export function Menu({ navigation }: Pick<DrawerContentComponentProps, 'navigati
   const { t } = useTranslation();
   const path = usePathname();
   const insets = useSafeAreaInsets();
+  const side = useRightToLeft() ? insets.right : insets.left;
   const { wide } = useWidth();
   const shown = useDrawerStatus() === 'open' || wide;
   const [leaving, setLeaving] = useState(false);
@@ -62,12 +64,12 @@ export function Menu({ navigation }: Pick<DrawerContentComponentProps, 'navigati
       aria-label={t('menu.open')}
       className={`flex-1 web:transition-[visibility] web:duration-300 ${shown ? '' : 'web:invisible'}`}
     >
-      <View className="bg-brand" style={{ paddingTop: insets.top }}>
+      <View className="bg-brand" style={{ paddingTop: insets.top, paddingStart: side }}>
         <View className="h-14 justify-center px-4 md:h-16">
           <Logo />
         </View>
       </View>
-      <View className="flex-1 flex-row">
+      <View className="flex-1 flex-row" style={{ paddingStart: side }}>
         <View className="flex-1">
           <ScrollView contentContainerClassName="gap-1 p-3">
             {menu.map(({ href, label, icon }) => (

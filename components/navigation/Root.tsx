@@ -7,7 +7,7 @@ import { hideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView } from 'react-native';
+import { AboveKeyboard } from '@/components/ui/AboveKeyboard';
 import { Overlays } from '@/components/ui/Overlays';
 import { colors, widths } from '@/config/theme';
 import { useSession } from '@/hooks/useSession';
@@ -74,9 +74,9 @@ export function Root(): ReactElement | null {
     <ThemeProvider value={theme}>
       <Direction>
         <StatusBar style="light" />
-        <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
+        <AboveKeyboard className="bg-page">
           <Navigator />
-        </KeyboardAvoidingView>
+        </AboveKeyboard>
         <Overlays />
       </Direction>
     </ThemeProvider>

@@ -29,7 +29,8 @@ export function Workspace(): ReactElement {
         {signedIn && <Banners />}
         {signedIn && <WordOffers />}
         <Stack
-          screenOptions={{ headerShown: false }}
+          // From iOS 26 a swipe anywhere goes back by default, also one that signs or drags a plan.
+          screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
           screenLayout={({ route, children }) => <Gate name={route.name}>{children}</Gate>}
         />
       </View>

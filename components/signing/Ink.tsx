@@ -22,7 +22,6 @@ export function Ink({ within, onStrokes }: InkProps): ReactElement {
       onTouchEnd={allowScroll(true)}
       onTouchCancel={allowScroll(true)}
     >
-      {' '}
       <SignatureCanvas
         ref={canvas}
         {...PEN}

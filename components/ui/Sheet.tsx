@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWidth } from '@/hooks/useWidth';
+import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
@@ -18,6 +19,10 @@ export interface SheetProps {
   /** False for content that scrolls or takes drags by itself. */
   scroll?: boolean;
   children?: ReactNode;
+}
+
+function HomeBar({ className }: { className: string }): ReactElement {
+  return <View className={className} style={{ height: useSafeAreaInsets().bottom }} />;
 }
 
 /** The window that `Dialog` and `confirm` share. */
@@ -36,7 +41,7 @@ export function Sheet(props: SheetProps & { overlay?: ReactNode }): ReactElement
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-slate-900/50">
+      <AboveKeyboard className="bg-slate-900/50">
         <View
           className={`flex-1 items-center ${phone ? 'justify-end' : 'justify-center p-6'}`}
           style={{ paddingTop: insets.top + 24 }}
@@ -56,10 +61,10 @@ export function Sheet(props: SheetProps & { overlay?: ReactNode }): ReactElement
                 {footer}
               </View>
             )}
-            {phone && <View className={footer ? 'bg-page' : ''} style={{ height: insets.bottom }} />}
+            {phone && <HomeBar className={footer ? 'bg-page' : ''} />}
           </View>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
       {overlay}
     </Modal>
   );

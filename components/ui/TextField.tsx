@@ -20,6 +20,8 @@ export function TextField(props: TextFieldProps): ReactElement {
           aria-invalid={!!error}
           readOnly={disabled}
           placeholderTextColor={colors.ink.muted}
+          // It grows with its text. iOS lifts only a field that does not scroll above the keyboard.
+          scrollEnabled={false}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           className={`${INPUT_TEXT} ${inputBox(props)} min-w-0 flex-1 px-3 py-2.5 ${input.multiline ? 'min-h-24 web:[field-sizing:content]' : ''}`}
           {...input}
