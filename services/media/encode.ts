@@ -1,15 +1,24 @@
 import UPNG from '@pdf-lib/upng';
-import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { randomUUID } from 'expo-crypto';
+import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+import { ImageManipulator, SaveFormat, type ImageRef, type SaveOptions } from 'expo-image-manipulator';
 import { PRINT_COPY_PIXELS } from '@/config/print';
 import { fitted, PHOTO_PIXELS, QUALITY, type Jpeg, type OpenedImage, type Size } from './picked';
 
+/** The manipulator decodes an image whole, on iOS into three bitmaps: 1.3 GB at 110 megapixels. */
+const MOST_PIXELS_WHOLE = 25e6;
+/** The long side of the copy that is searched for transparency. Decoding a PNG in JavaScript is slow. */
+const PROBE_PIXELS = 256;
+
+type Source = Parameters<typeof ImageManipulator.manipulate>[0];
+
 /** The photo and its print copy. The manipulator loads an image upright and saves it without metadata. */
-export async function encodeCopies({ uri, type }: OpenedImage): Promise<[photo: Jpeg, print: Jpeg]> {
+export async function encodeCopies({ uri, type, pixels }: OpenedImage): Promise<[photo: Jpeg, print: Jpeg]> {
   // Bitmaps live outside the JavaScript heap, so the garbage collector would free them too late.
   const held: { release(): void }[] = [];
 
-  async function render(source: string | ImageRef, size?: Size): Promise<ImageRef> {
+  async function render(source: Source, size?: Size): Promise<ImageRef> {
     const context = ImageManipulator.manipulate(source);
     held.push(context);
     const image = await (size ? context.resize(size) : context).renderAsync();
@@ -17,21 +26,24 @@ export async function encodeCopies({ uri, type }: OpenedImage): Promise<[photo: 
     return image;
   }
 
+  async function loadSmaller(): Promise<Source> {
+    const image = await Image.loadAsync(uri, { maxWidth: PHOTO_PIXELS, maxHeight: PHOTO_PIXELS });
+    held.push(image);
+    return image;
+  }
+
   /** Android writes transparent pixels into a JPEG as black, and the manipulator cannot draw a background. */
   async function onWhite(image: ImageRef): Promise<ImageRef> {
-    const file = new File((await image.saveAsync({ format: SaveFormat.PNG })).uri);
-    try {
-      const pixels = new Uint8Array(UPNG.toRGBA8(UPNG.decode((await file.bytes()).buffer))[0]!);
-      if (!whiten(pixels)) return image;
-      file.write(new Uint8Array(UPNG.encode([pixels.buffer], image.width, image.height, 0)));
-      return await render(file.uri);
-    } finally {
-      file.delete();
-    }
+    if (!whiten(await rgbaOf(await render(image, fitted(image, PROBE_PIXELS))))) return image;
+    const rgba = await rgbaOf(image);
+    whiten(rgba);
+    const file = new File(Paths.cache, `${randomUUID()}.png`);
+    file.write(new Uint8Array(UPNG.encode([rgba.buffer], image.width, image.height, 0)));
+    return render(file.uri).finally(() => file.delete());
   }
 
   try {
-    const original = await render(uri);
+    const original = await render(pixels > MOST_PIXELS_WHOLE ? await loadSmaller() : uri);
     const resized = await render(original, fitted(original, PHOTO_PIXELS));
     const photo = type === 'jpg' || type === 'heic' ? resized : await onWhite(resized);
     const print = await render(photo, fitted(photo, PRINT_COPY_PIXELS));
@@ -54,10 +66,17 @@ function whiten(pixels: Uint8Array): boolean {
   return transparent;
 }
 
+async function save(image: ImageRef, options: SaveOptions): Promise<Uint8Array<ArrayBuffer>> {
+  const file = new File((await image.saveAsync(options)).uri);
+  return file.bytes().finally(() => file.delete());
+}
+
+async function rgbaOf(image: ImageRef): Promise<Uint8Array<ArrayBuffer>> {
+  const png = await save(image, { format: SaveFormat.PNG });
+  return new Uint8Array(UPNG.toRGBA8(UPNG.decode(png.buffer))[0]!);
+}
+
 async function jpegOf(image: ImageRef, compress: number): Promise<Jpeg> {
-  const { uri, width, height } = await image.saveAsync({ format: SaveFormat.JPEG, compress });
-  const file = new File(uri);
-  const bytes = await file.bytes();
-  file.delete();
-  return { bytes, width, height };
+  const { width, height } = image;
+  return { bytes: await save(image, { format: SaveFormat.JPEG, compress }), width, height };
 }

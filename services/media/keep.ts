@@ -25,8 +25,9 @@ export async function keepImage(file: PickedFile): Promise<StoredImage> {
   const bytes = await file.read();
   const { type = '', width = 0, height = 0 } = headerOf(bytes) ?? {};
   if (!READABLE.includes(type)) throw new MediaError('notImage', file.name);
-  if (width * height > limits.imageMegapixels * 1e6) throw new MediaError('imageTooLarge', file.name);
-  const [photo, print] = await encodeCopies({ uri: file.uri, bytes, type }).catch(() => {
+  const pixels = width * height;
+  if (pixels > limits.imageMegapixels * 1e6) throw new MediaError('imageTooLarge', file.name);
+  const [photo, print] = await encodeCopies({ uri: file.uri, bytes, type, pixels }).catch(() => {
     throw new MediaError('damaged', file.name);
   });
   return {

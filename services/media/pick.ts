@@ -5,6 +5,7 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode as Representation,
   type ImagePickerAsset,
 } from 'expo-image-picker';
 import { getLocal, setLocal } from '../store';
@@ -38,6 +39,8 @@ export async function pickImages(
         allowsMultipleSelection: most > 1,
         selectionLimit: most,
         orderedSelection: true,
+        // iOS then converts a 10-bit HEIC, such as an HDR screenshot, which the manipulator cannot draw.
+        preferredAssetRepresentationMode: Representation.Compatible,
       }));
   await setLocal(TARGET, undefined);
   return pickedImages(assets);

@@ -35,6 +35,7 @@ export interface OpenedImage {
   uri: string;
   bytes: Uint8Array<ArrayBuffer>;
   type?: string;
+  pixels: number;
 }
 
 /** The size with its long side at most `side`. Never larger than it was. */

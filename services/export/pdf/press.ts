@@ -7,6 +7,7 @@ import { MARGIN, type Sheet } from '@/reports/html/document';
 import { Markup } from '@/reports/html/markup';
 import { webPage, type Setting } from '@/reports/html/setting';
 import { fontFiles } from './fontFiles';
+import { PAGE_RULE } from './pageRule';
 import { bandPages, points, stamp } from './stamp';
 import type { OpenPress, Pictures, Printed, WarmPress } from './types';
 
@@ -58,14 +59,14 @@ async function printHtml(html: string, { width, height }: Sheet): Promise<Uint8A
 }
 
 async function print(setting: Setting, pictures: Pictures, signal: AbortSignal): Promise<Printed> {
-  const fonts = await fontFaces(setting.families);
+  const css = PAGE_RULE + (await fontFaces(setting.families));
   const printPage = (html: string) => {
     if (signal.aborted) throw new Error('Cancelled');
     return printHtml(html, setting.document.sheet);
   };
-  const html = webPage(setting, withPictures(setting.body, pictures), fonts);
+  const html = webPage(setting, withPictures(setting.body, pictures), css);
   const bytes = await stamp(setting, await printPage(html), (pages) =>
-    printPage(webPage(setting, bandPages(setting, pages), fonts)),
+    printPage(webPage(setting, bandPages(setting, pages), css)),
   );
   return { bytes, html };
 }
