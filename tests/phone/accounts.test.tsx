@@ -9,18 +9,16 @@ import {
   fireEvent,
   launch,
   launchAs,
-  outside,
+  PASSWORD,
+  pullAll,
   restart,
   screen,
   server,
   setOnline,
   tap,
   waitFor,
+  zigzag,
 } from './support';
-
-const { PASSWORD } = outside<typeof import('../server/support')>('./tests/server/support');
-const { pullAll } = outside<typeof import('../support/push')>('./tests/support/push');
-const { zigzag } = outside<typeof import('../support/inspection')>('./tests/support/inspection');
 
 /** Chooses an option through the system's picker, with the event that its native view sends. */
 async function select(label: string, option: string) {

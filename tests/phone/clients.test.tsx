@@ -8,19 +8,22 @@ import {
   go,
   launchAs,
   outside,
+  pullAll,
+  pushAll,
   restart,
   screen,
   server,
   setOnline,
+  sharePdf,
   tap,
+  today,
+  upsert,
   waitFor,
 } from './support';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { dayOf, plusMonths } from '@/domain/dates';
+import { plusMonths } from '@/domain/dates';
 import { syncNow } from '@/services/sync';
-
-const { pullAll, pushAll, upsert } = outside<typeof import('../support/push')>('./tests/support/push');
 
 const onServer = (account, entity: string) => syncNow().then(() => pullAll(account, entity));
 
@@ -37,7 +40,7 @@ test('acceptance check 8: a device typed offline survives the end of the app and
   setOnline(false);
   await tap('New device');
   await fill('Name', 'Forklift');
-  await chooseDay('Last review', plusMonths(dayOf(new Date()), -11));
+  await chooseDay('Last review', plusMonths(today, -11));
   await waitFor(() => expect([...device.storage.values()].join()).toContain('lastReview'));
   await restart(`/devices/new?client=${clientId}`);
   await screen.findByDisplayValue('Forklift');
@@ -105,9 +108,7 @@ test('acceptance check 10: markers are dropped, dragged and printed', async () =
     { state: State.END, ...at(0.1, 0.9) },
   ]);
   await tap('Export PDF');
-  await tap('Share');
-  await waitFor(() => expect(device.shared).toHaveLength(1));
-  const pdf = await outside('./tests/support/pdf').readPdf(device.shared[0]!.bytes);
+  const pdf = await sharePdf();
   expect(pdf.text).toContain('1 Hazard 1 2 Hazard 2 3 Hazard 3');
   expect((await onServer(account, 'plan'))[0].markers).toEqual([
     { n: 1, x: 0.1, y: 0.9, note: 'Hazard 1' },

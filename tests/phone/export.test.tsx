@@ -1,18 +1,6 @@
-import { device, launchAs, outside, restart, screen, server, setOnline, tap, waitFor } from './support';
+import { device, launchAs, reports, restart, screen, server, setOnline, sharePdf } from './support';
 
-const { readPdf } = outside<typeof import('../support/pdf')>('./tests/support/pdf');
-const { samplePhoto, seedInspection, seedPlan } = outside<typeof import('../support/seedReport')>(
-  './tests/support/seedReport',
-);
-
-async function share() {
-  const before = device.shared.length;
-  await screen.findByRole('button', { name: 'Share' }, { timeout: 50_000 });
-  await tap('Share');
-  await waitFor(() => expect(device.shared).toHaveLength(before + 1));
-  const file = device.shared.at(-1)!;
-  return { ...file, ...(await readPdf(file.bytes)) };
-}
+const { samplePhoto, seedInspection, seedPlan } = reports;
 
 test('a signed report is printed offline, with page numbers and a running header', async () => {
   const account = await server.signUp({ country: 'GB' });
@@ -22,11 +10,11 @@ test('a signed report is printed offline, with page numbers and a running header
   }));
   const { inspectionId } = await seedInspection(account, { findings, photos, signers: ['Ines Roth'] });
   await launchAs(account, `/inspections/${inspectionId}/export`);
-  await screen.findByRole('button', { name: 'Share' }, { timeout: 50_000 });
+  await screen.findByRole('button', { name: 'Share' });
 
   setOnline(false);
   await restart(`/inspections/${inspectionId}/export`);
-  const pdf = await share();
+  const pdf = await sharePdf();
   expect(screen.getByTestId('web-view').props.source.html).toContain('Alpha Foods');
 
   expect(pdf).toMatchObject({
@@ -57,7 +45,7 @@ test('without a share sheet, a plan is saved to a folder, on Letter in the Unite
   const planId = await seedPlan(account, clientId, (await samplePhoto(0, 720)).stored, markers);
   device.sharingAvailable = false;
   await launchAs(account, `/plans/${planId}/export`);
-  const pdf = await share();
+  const pdf = await sharePdf();
   expect(pdf.pages).toMatchObject([{ width: 612, height: 792 }]);
   expect(pdf.text).toMatch(/1 ?Hydrant/);
   expect(await screen.findByText('Saved')).toBeTruthy();

@@ -1,26 +1,32 @@
-import { dayOf, plusDays } from '@/domain/dates';
+import { plusDays } from '@/domain/dates';
 import { WORD_TYPE } from '@/domain/wordRequest';
 import { clientStatus } from '@/domain/status';
 import { exportCsv } from '@/services/export/items';
 import { dataset } from '@/services/store';
-import { device, go, launchAs, outside, restart, screen, server, setOnline, tap, waitFor } from './support';
+import {
+  device,
+  go,
+  launchAs,
+  openInspection,
+  pushAll,
+  readDocx,
+  restart,
+  screen,
+  server,
+  setOnline,
+  tap,
+  today,
+  upsert,
+  waitFor,
+} from './support';
 
-const { readDocx } = outside<typeof import('../support/docx')>('./tests/support/docx');
-const { seedInspection } = outside<typeof import('../support/inspection')>('./tests/support/inspection');
-const { pushAll, upsert } = outside<typeof import('../support/push')>('./tests/support/push');
-
-const today = dayOf(new Date());
 const textOf = (index: number) => Buffer.from(device.shared[index]!.bytes).toString();
 
-async function seed() {
-  const account = await server.signUp();
-  const findings = [{ description: 'Tür klemmt', deadline: '2031-03-01' }];
-  return { account, ...(await seedInspection(account, findings)) };
-}
+const FINDINGS = [{ description: 'Tür klemmt', deadline: '2031-03-01' }];
 
 test('acceptance check 6: a deadline is shared offline, or saved where nothing can be shared', async () => {
-  const { account, clientId, findings } = await seed();
-  await launchAs(account, `/findings/${findings[0]!.id}`);
+  const { clientId, findings } = await openInspection(FINDINGS);
+  go(`/findings/${findings[0]!.id}`);
   setOnline(false);
   await tap('Add deadline to calendar');
   await waitFor(() => expect(device.shared).toHaveLength(1));
@@ -38,8 +44,7 @@ test('acceptance check 6: a deadline is shared offline, or saved where nothing c
 });
 
 test('Word asked for offline survives a restart and is offered on another screen', async () => {
-  const { account, path } = await seed();
-  await launchAs(account, `${path}/export`);
+  await openInspection(FINDINGS, '/export');
   setOnline(false);
   await tap('Export as Word');
   await screen.findByText('Will export when online.');

@@ -3,7 +3,7 @@ import {
   device,
   fill,
   launchAs,
-  outside,
+  practice,
   resizeWindow,
   restart,
   screen,
@@ -13,10 +13,7 @@ import {
   waitFor,
 } from './support';
 
-const { ALPHA, inDays, seedThreeClients } = outside<typeof import('../browser/support/practice')>(
-  './tests/browser/support/practice',
-);
-
+const { ALPHA, inDays, seedThreeClients } = practice;
 const shown = (name: string) => screen.findByRole('button', { name });
 
 async function launchOffline() {

@@ -1,47 +1,38 @@
-import { Linking, Platform } from 'react-native';
+import { DeviceEventEmitter, KeyboardAvoidingView, Linking, Platform, StyleSheet } from 'react-native';
 import { deleteFinding, followUp, saveFinding } from '@/domain/commands/findings';
-import { dayOf, plusDays } from '@/domain/dates';
+import { plusDays } from '@/domain/dates';
 import { followUpsOf } from '@/domain/findings';
 import { signatureBox } from '@/domain/signatureShape';
 import { dataset, perform } from '@/services/store';
 import { syncNow } from '@/services/sync';
-import { zigzag } from '../support/inspection';
 import {
   chooseDay,
   device,
   draw,
   emptyCache,
   fill,
+  fireEvent,
   go,
   launchAs,
   moveStorageRoot,
+  openInspection,
   outside,
+  photos,
+  pullAll,
   resizeWindow,
   restart,
   screen,
-  server,
   setOnline,
+  sharePdf,
   tap,
+  today,
   waitFor,
+  zigzag,
 } from './support';
 
-const photos = outside('./tests/support/photos');
-const { seedInspection } = outside('./tests/support/inspection');
-const { pullAll } = outside('./tests/support/push');
-const { readPdf } = outside('./tests/support/pdf');
-
-const today = dayOf(new Date());
 const willPick = (...files) =>
   device.picks.push(...files.map(({ name, buffer }) => ({ name, bytes: buffer })));
 const stored = (key: string) => [...device.disk].find(([uri]) => uri.endsWith(key))![1].bytes;
-
-/** The app on a draft inspection with these findings. */
-async function openInspection(findings: object[] = []) {
-  const account = await server.signUp({ name: 'Ines Pector' });
-  const seeded = await seedInspection(account, findings);
-  await launchAs(account, seeded.path);
-  return { account, ...seeded };
-}
 
 /** The files behind the pictures on screen. */
 const shownFiles = () =>
@@ -108,10 +99,8 @@ test('acceptance checks 1 to 5, with field cases 1, 2 and 11: from a new client 
 
   // Check 5: the PDF, still offline.
   await tap('Export PDF');
-  await tap('Share');
-  await waitFor(() => expect(device.shared).toHaveLength(1));
-  const pdf = await readPdf(device.shared[0].bytes);
-  expect(device.shared[0].name).toMatch(new RegExp(`Alpha Foods.*Fire safety walk.*${today}\\.pdf`));
+  const pdf = await sharePdf();
+  expect(pdf.name).toMatch(new RegExp(`Alpha Foods.*Fire safety walk.*${today}\\.pdf`));
   for (const text of ['Fire door wedged open', 'Sam Okafor', 'High', 'Ana', 'Dev'])
     expect(pdf.text).toContain(text);
   expect(pdf.images.map(photos.cornersOf)).toEqual([photos.UPRIGHT]);
@@ -220,6 +209,36 @@ test('field case 4: a denied camera offers the gallery, which puts white behind 
     expect(image).toMatchObject({ format: 'jpeg', width: 300, height: 200 });
     expect(photos.cornersOf(image)).toEqual(Array(4).fill('white'));
   }
+});
+
+test('a photo too large to decode whole is stored at 2048 px', async () => {
+  await openInspection();
+  await tap('Add finding');
+  const create = { width: 8000, height: 4000, channels: 3, background: 'red' };
+  willPick({ name: 'wide.jpg', buffer: await outside('sharp')({ create }).jpeg().toBuffer() });
+  await tap('Choose photos');
+  await waitFor(() => expect(dataset().all('photo')).toMatchObject([{ width: 2048, height: 1024 }]));
+});
+
+test('the keyboard takes its room while it is open, and leaves no gap', async () => {
+  await openInspection();
+  const frame = screen.UNSAFE_getByType(KeyboardAvoidingView);
+  const room = () =>
+    StyleSheet.flatten(frame.find((node) => node.type === 'View').props.style)?.paddingBottom;
+  const keyboard = (change: string, screenY: number) =>
+    DeviceEventEmitter.emit(`keyboard${Platform.OS === 'ios' ? 'Will' : 'Did'}${change}`, {
+      endCoordinates: { screenY, height: 0 },
+    });
+  fireEvent(
+    frame.find((node) => node.type === 'View'),
+    'layout',
+    { persist() {}, nativeEvent: { layout: { y: 0, height: 844 } } },
+  );
+  keyboard('Show', 500);
+  await waitFor(() => expect(room()).toBe(344));
+  // Android reports the height between the system bars.
+  keyboard('Hide', 770);
+  await waitFor(() => expect(room()).toBeFalsy());
 });
 
 test('typing a new responsible person into a followed-up finding makes one follow-up', async () => {

@@ -22,7 +22,11 @@ jest.mock('@react-native-community/datetimepicker', () => {
   const open = ({ onChange }: { onChange: () => void }) => ((mockDevice.answerDate = onChange), null);
   return { __esModule: true, default: open, DateTimePickerAndroid: { open } };
 });
-jest.mock('expo-image', () => ({ Image: jest.requireActual('react-native').Image }));
+jest.mock('expo-image', () => ({
+  Image: Object.assign(jest.requireActual('react-native').Image, {
+    loadAsync: jest.requireActual('./native/images').loadAsync,
+  }),
+}));
 jest.mock('expo-crypto', () => {
   const { randomUUID, webcrypto } = jest.requireActual('node:crypto');
   return {
@@ -46,6 +50,14 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// Hermes has none of these.
+for (const name of ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'])
+  delete Intl[name];
+delete Array.prototype.toSorted;
+
+// React records a stack for each element that it creates, which is slow at Jest's depth of 100.
+Error.stackTraceLimit = 10;
 
 const send = globalThis.fetch;
 globalThis.fetch = (...request) =>

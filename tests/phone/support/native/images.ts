@@ -20,6 +20,7 @@ async function pick() {
 export const documentPicker = { getDocumentAsync: pick };
 
 export const imagePicker = {
+  UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
   requestCameraPermissionsAsync: async () => ({ granted: device.cameraAllowed }),
   launchImageLibraryAsync: pick,
   launchCameraAsync: async () => (device.cameraAllowed ? pick() : Promise.reject(new Error('No permission'))),
@@ -55,22 +56,28 @@ class Bitmap {
   }
 }
 
+/** What a phone has memory for. Only `loadAsync` shrinks an image while decoding it. */
+const MOST_PIXELS = 30e6;
+
+const decode = (uri: string, limitInputPixels: number | false) =>
+  outside('sharp')(Buffer.from(new File(uri).bytesSync()), { limitInputPixels }).rotate();
+
+async function bitmapOf(image) {
+  const pixels = image.toColourspace('srgb').ensureAlpha().raw();
+  const { data, info } = await pixels.toBuffer({ resolveWithObject: true });
+  return new Bitmap(data, info.width, info.height);
+}
+
+export const loadAsync = (uri: string, { maxWidth, maxHeight }: Record<string, number>) =>
+  bitmapOf(decode(uri, false).resize(maxWidth, maxHeight, { fit: 'inside', withoutEnlargement: true }));
+
 function manipulate(source: string | Bitmap) {
   let size: { width?: number; height?: number } | undefined;
   const context = {
     resize: (to: typeof size) => ((size = to), context),
     async renderAsync() {
-      const image =
-        typeof source === 'string'
-          ? outside('sharp')(Buffer.from(new File(source).bytesSync())).rotate()
-          : source.open();
-      const sized = size ? image.resize({ ...size, fit: 'fill' }) : image;
-      const { data, info } = await sized
-        .toColourspace('srgb')
-        .ensureAlpha()
-        .raw()
-        .toBuffer({ resolveWithObject: true });
-      return new Bitmap(data, info.width, info.height);
+      const image = typeof source === 'string' ? decode(source, MOST_PIXELS) : source.open();
+      return bitmapOf(size ? image.resize({ ...size, fit: 'fill' }) : image);
     },
     release() {},
   };

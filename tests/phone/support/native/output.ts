@@ -13,25 +13,30 @@ interface Job {
 
 const inches = (points: number) => `${points / 72}in`;
 
-/** Chromium stands for the system's web view. The sheet is US Letter unless given; only iOS takes `margins`. */
+let browser: Promise<any> | undefined;
+export const closePrinter = async () => (await browser)?.close();
+
+/** Chromium stands for the system's web view. The sheet is US Letter unless given. */
 export const print = {
   async printToFileAsync(job: Job) {
     const { html, width = 612, height = 792, margins } = job;
     device.printed.push(job);
-    const browser = await outside('@playwright/test').chromium.launch({
-      ...outside('./scripts/chromium').chromiumOptions(),
-    });
-    try {
-      const page = await browser.newPage({ offline: true });
-      await page.setContent(html);
-      await page.evaluate('document.fonts.ready');
-      const sides = Object.entries((Platform.OS === 'ios' && margins) || {});
-      const margin = Object.fromEntries(sides.map(([side, points]) => [side, inches(points as number)]));
-      const bytes = await page.pdf({ width: inches(width), height: inches(height), margin });
-      return { uri: cached(bytes, 'pdf') };
-    } finally {
-      await browser.close();
+    browser ??= outside('@playwright/test').chromium.launch(outside('./scripts/chromium').chromiumOptions());
+    const page = await (await browser).newPage({ offline: true });
+    await page.setContent(html);
+    await page.evaluate('document.fonts.ready');
+    if (Platform.OS === 'ios') {
+      // Only iOS takes `margins`, and WebKit leaves those of `@page` free as well.
+      const own = [...html.matchAll(/@page \{ margin: ([^;]+)/g)].at(-1)?.[1] ?? 'auto';
+      if (own !== 'auto') throw new Error(`The margins would be doubled by ${own}`);
+      const { top = 0, right = 0, bottom = 0, left = 0 } = margins ?? {};
+      await page.addStyleTag({
+        content: `@page { margin: ${[top, right, bottom, left].map(inches).join(' ')} }`,
+      });
     }
+    const bytes = await page.pdf({ width: inches(width), height: inches(height) });
+    await page.close();
+    return { uri: cached(bytes, 'pdf') };
   },
 };
 
