@@ -20,7 +20,7 @@ export const toneIcons: Record<Tone, LucideIcon> = {
 
 /** The outer row keeps a pill at its own width in a column, and centred in a row. */
 const WRAP = 'max-w-full shrink flex-row items-center';
-const PILL = 'shrink flex-row items-center gap-1 rounded-full border px-2.5 py-1';
+const PILL = 'shrink flex-row items-center gap-1 rounded-[13px] border px-2.5 py-1';
 
 /** A status in words, colour and an icon (the tone's own unless given). */
 export function StatusPill({
@@ -37,7 +37,7 @@ export function StatusPill({
     <Box className={WRAP}>
       <Box className={PILL} style={{ backgroundColor: fill, borderColor: border }}>
         <Icon icon={icon ?? toneIcons[tone]} size={13} color={text} />
-        <Text variant="label" numberOfLines={1} className="shrink" style={{ color: text }}>
+        <Text variant="label" className="shrink" style={{ color: text }}>
           {label}
         </Text>
       </Box>
