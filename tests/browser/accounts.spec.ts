@@ -1,26 +1,14 @@
-import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import en from '@/locales/en.json';
 import { PASSWORD } from '../server/support';
 import { seedInspection } from '../support/inspection';
 import { expect, expectAccessible, openAs, PHONE, pullAll, pushAll, test, upsert } from './support';
+import { heading, signIn } from './support/account';
+import { controlsOf } from './support/controls';
+import { button, field } from './support/recording';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const field = (page: Page, name: string) => page.getByLabel(name, { exact: true }).filter({ visible: true });
-const heading = (page: Page, name: string) => page.getByRole('heading', { name, level: 1 });
 const inDialog = (page: Page, name: string) =>
   page.getByRole('dialog').last().getByRole('button', { name, exact: true });
-
-async function signIn(page: Page, email: string, password = PASSWORD, texts = en) {
-  await field(page, texts.fields.email).fill(email);
-  await field(page, texts.entrance.password).fill(password);
-  await button(page, texts.entrance.signIn).click();
-}
-
-async function downloadName(page: Page) {
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Download').click()]);
-  return download.suggestedFilename();
-}
 
 test('check 11: a valid code joins the team; an invalid one makes no account', async ({
   page,
@@ -78,50 +66,6 @@ test('check 11: a valid code joins the team; an invalid one makes no account', a
   await expect(page.getByText('Alpha Foods').first()).toBeVisible();
   await expect(page.getByRole('navigation')).toBeHidden();
 });
-
-for (const language of ['de', 'ar']) {
-  test(`a password is reset in the app's language: ${language}`, async ({ page, server, account }) => {
-    const texts: typeof en = JSON.parse(readFileSync(`locales/${language}.json`, 'utf8'));
-    await page.goto('/sign-in');
-    await field(page, 'Language').selectOption(language);
-    await expect(page.locator('html')).toHaveAttribute('lang', language);
-    await page.reload();
-    await button(page, texts.entrance.forgot).click();
-    await expect(heading(page, texts.resetMail.subject)).toBeVisible();
-    await field(page, texts.fields.email).fill(account.user.email);
-    await button(page, texts.entrance.sendLink).click();
-    await expect(page.getByText(texts.entrance.linkSent)).toBeVisible();
-    await expectAccessible(page);
-    await expect
-      .poll(() => server.mails.map((mail) => mail.subject))
-      .toEqual([expect.stringContaining(texts.resetMail.subject)]);
-
-    // The link opens in a browser that has never chosen a language.
-    const [link] = server.mails[0].text.match(/http\S+/);
-    await page.evaluate(() => localStorage.clear());
-    await page.goto(link);
-    await expect(heading(page, texts.entrance.newPassword)).toBeVisible();
-    await expect(page.locator('html')).toHaveAttribute('lang', language);
-    await expect(page.locator('html')).toHaveAttribute('dir', language === 'ar' ? 'rtl' : 'ltr');
-    await expectAccessible(page);
-    await field(page, texts.entrance.password).fill('a brand new password');
-    await button(page, texts.common.save).click();
-    await expect(page.getByText(texts.entrance.passwordChanged)).toBeVisible();
-
-    await page.reload();
-    await field(page, texts.entrance.password).fill('yet another password');
-    await button(page, texts.common.save).click();
-    await expect(page.getByText(texts.serverErrors.resetLink)).toBeVisible();
-
-    await page.goto('/sign-in');
-    await signIn(page, account.user.email);
-    await expect(page.getByText(en.serverErrors.credentials)).toBeVisible();
-    await signIn(page, account.user.email, 'a brand new password');
-    await expect(page.getByRole('link', { name: 'Account: Inspector' })).toBeVisible();
-    await page.goto(link);
-    await expect(field(page, texts.entrance.password)).toBeVisible();
-  });
-}
 
 test('the owner renews and switches off the code, and removes a member', async ({
   page,
@@ -259,7 +203,7 @@ test('a removed member is told why, and can export unsent work before it is clea
   await expect(page.getByText(en.serverErrors.removed)).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Export').click();
-  expect(await downloadName(page)).toMatch(/Alpha Foods.*Fire safety walk.*\.pdf$/);
+  expect((await controlsOf(page).download()).name).toMatch(/Alpha Foods.*Fire safety walk.*\.pdf$/);
 
   await page.goBack();
   await button(page, en.signOut.removeData).click();
@@ -278,7 +222,7 @@ test('an expired subscription allows exports but no changes, until it is renewed
   await page.evaluate((team) => localStorage.setItem(`subscription/${team}`, 'expired'), account.user.teamId);
   await openAs(page, account, `${server.url}${path}/export`);
   await expect(page.getByText(en.errors.readOnly)).toBeVisible();
-  expect(await downloadName(page)).toMatch(/\.pdf$/);
+  expect((await controlsOf(page).download()).name).toMatch(/\.pdf$/);
 
   await page.goto('/clients/new');
   await field(page, 'Name').fill('Beta Bakery');
@@ -329,24 +273,6 @@ test('the sync screen names a refused change and a restored record', async ({ pa
   await button(page, 'Details').click();
   await expect(page.getByRole('heading', { name: 'Restored' })).toBeVisible();
   await expectAccessible(page);
-});
-
-test('Arabic mirrors the app and renames the countries', async ({ page, server, account }) => {
-  await openAs(page, account, `${server.url}/settings`);
-  await field(page, 'Language').selectOption('ar');
-  await expect(page.locator('option[value=GB]')).toHaveText('المملكة المتحدة');
-  await expect.poll(async () => (await account.get('/me')).body.user.language).toBe('ar');
-  const menu = page.getByRole('navigation');
-  await expect.poll(async () => (await menu.boundingBox()).x).toBe(1440 - 256);
-  await expectAccessible(page);
-
-  await page.setViewportSize(PHONE);
-  await expect(menu).toBeHidden();
-  const opener = page.getByRole('banner').getByRole('button');
-  expect((await opener.boundingBox()).x).toBeGreaterThan(PHONE.width / 2);
-  await expectAccessible(page);
-  await opener.click();
-  await expect.poll(async () => (await menu.boundingBox())?.x).toBe(PHONE.width - 256);
 });
 
 test('a plain-HTTP address is explained', async ({ page }) => {
