@@ -1,10 +1,10 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
 import { kindIcons } from '@/components/clients/kinds';
 import { Thumbnail } from '@/components/photos/Thumbnail';
 import { Icon } from '@/components/ui/Icon';
+import { Box, Press, Words } from '@/components/ui/plain';
 import { Text } from '@/components/ui/Text';
 import { photosOf, printKeyOf } from '@/domain/findings';
 import { detailOf, personOf, titleOf } from '@/domain/panel/worklist';
@@ -50,49 +50,48 @@ export const ItemRow = memo(function ItemRow({
     personOf(item) || detailOf(item),
   ];
   const pills = (
-    <View
+    <Box
       className={
         wide ? 'max-w-[35%] items-end gap-1' : 'flex-row flex-wrap items-center gap-x-3 gap-y-1 pt-1'
       }
     >
       <DuePill item={item} />
       {risk && <RiskMark level={risk} />}
-    </View>
+    </Box>
   );
   return (
-    <View {...keyScope} className={`border-b border-hairline ${open ? 'bg-page' : 'bg-card'}`}>
-      <View className="flex-row items-center pe-3 hover:bg-page">
+    <Box {...keyScope} className={`border-b border-hairline ${open ? 'bg-page' : 'bg-card'}`}>
+      <Box className="flex-row items-center pe-3 web:hover:bg-page">
         {leading}
-        <Pressable
-          role="button"
+        <Press
           aria-expanded={open}
           onPress={() => setOpen(!open)}
           {...keyRow(item.record.id, index)}
           className={`ring-inside flex-1 flex-row items-center gap-3 py-2.5 pe-3 active:bg-brand-tint ${leading ? '' : 'ps-4'}`}
         >
-          <View className={leading && !wide ? 'hidden sm:flex' : ''}>
+          <Box className={leading && !wide ? 'hidden sm:flex' : ''}>
             {photo ? (
               <Thumbnail fileKey={printKeyOf(photo)} size={48} />
             ) : (
-              <View className="h-12 w-12 items-center justify-center rounded-lg bg-neutral-fill">
+              <Box className="h-12 w-12 items-center justify-center rounded-lg bg-neutral-fill">
                 <Icon icon={icons[item.kind]} size={20} />
-              </View>
+              </Box>
             )}
-          </View>
-          <View className="flex-1 gap-0.5">
+          </Box>
+          <Box className="flex-1 gap-0.5">
             <Text variant="strong" numberOfLines={open ? undefined : 3}>
               {titleOf(item) || t('common.untitled')}
             </Text>
-            <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
+            <Words className="type-caption">{facts.filter(Boolean).join(' · ')}</Words>
             {!wide && pills}
-          </View>
+          </Box>
           {wide && pills}
-        </Pressable>
-        <View className={wide ? 'w-36' : ''}>
+        </Press>
+        <Box className={wide ? 'w-36' : ''}>
           <MainAction item={item} compact={!wide} />
-        </View>
-      </View>
+        </Box>
+      </Box>
       {open && <ItemDetails item={item} compact={!wide} openClient={openClient} />}
-    </View>
+    </Box>
   );
 });
