@@ -1,6 +1,6 @@
 import { printable, startsRightToLeft } from '../text';
 
-/** HTML that is safe to place in a page as it is. */
+/** HTML or XML that is safe to place in a page as it is. */
 export class Markup {
   constructor(readonly source: string) {}
 }
@@ -16,9 +16,15 @@ function sourceOf(content: Content): string {
   return content ? content.map(sourceOf).join('') : '';
 }
 
+/** A template's text is the same object at every use. */
+const unindented = new WeakMap<TemplateStringsArray, string[]>();
+
 /** A template whose values are escaped, unless they are markup themselves. Its own indentation is dropped. */
-export const markup = (parts: TemplateStringsArray, ...values: Content[]): Markup =>
-  new Markup(parts.map((part, at) => part.replace(/\n\s*/g, '') + sourceOf(values[at])).join(''));
+export function markup(template: TemplateStringsArray, ...values: Content[]): Markup {
+  let parts = unindented.get(template);
+  if (!parts) unindented.set(template, (parts = template.map((part) => part.replace(/\n\s*/g, ''))));
+  return new Markup(parts.map((part, at) => part + sourceOf(values[at])).join(''));
+}
 
 /** A text within a line, kept from reordering its neighbours or being reordered by them. */
 export const inline = (text: string): string =>

@@ -1,4 +1,6 @@
+import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import { Readable } from 'node:stream';
 import { imageMeta } from 'image-meta';
 import { MEGABYTE } from '@/config/limits';
 import { imageKeysOf, WORD_PHOTO_MEGABYTES, type WordRequest } from '@/domain/wordRequest';
@@ -8,16 +10,22 @@ import { mediaFile } from '../media/files';
 import { inChunks } from '../sync/ledger';
 import type { Picture } from './word/pictures';
 
-function pictureOf(bytes: Buffer): Picture | undefined {
+/** Read again when its turn in the Word file comes, so that only one photo is in memory at a time. */
+async function* later(path: string): AsyncGenerator<Buffer> {
+  yield await readFile(path);
+}
+
+function pictureOf(bytes: Buffer, path: string): Picture | undefined {
   try {
     const { type, width, height } = imageMeta(bytes);
-    return (type === 'jpg' || type === 'png') && width && height ? { bytes, type, width, height } : undefined;
+    if ((type !== 'jpg' && type !== 'png') || !width || !height) return undefined;
+    return { bytes: Readable.from(later(path)), type, width, height };
   } catch {
     return undefined;
   }
 }
 
-/** The report's images by key, from the team's own media. One that is no JPEG or PNG is left out. */
+/** The report's images by key, from the team's own media. One that is damaged, or no JPEG or PNG, is left out. */
 export async function readPhotos(
   { db, settings }: Deps,
   teamId: string,
@@ -35,12 +43,11 @@ export async function readPhotos(
   const photos = new Map<string, Picture>();
   let size = 0;
   for (const { key, sha256 } of stored) {
-    const bytes = await readFile(mediaFile(settings.dataDir, teamId, sha256)).catch(
-      (error: NodeJS.ErrnoException) => {
-        if (error.code !== 'ENOENT') throw error;
-      },
-    );
-    if (!bytes) continue;
+    const path = mediaFile(settings.dataDir, teamId, sha256);
+    const bytes = await readFile(path).catch((error: NodeJS.ErrnoException) => {
+      if (error.code !== 'ENOENT') throw error;
+    });
+    if (!bytes || createHash('sha256').update(bytes).digest('hex') !== sha256) continue;
     size += bytes.length;
     if (size > WORD_PHOTO_MEGABYTES * MEGABYTE) {
       throw new Refusal(
@@ -49,7 +56,7 @@ export async function readPhotos(
         `A Word file can hold at most ${WORD_PHOTO_MEGABYTES} MB of photos.`,
       );
     }
-    const picture = pictureOf(bytes);
+    const picture = pictureOf(bytes, path);
     if (picture) photos.set(key, picture);
   }
   return photos;

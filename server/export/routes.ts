@@ -15,7 +15,7 @@ const encodeName = (name: string): string =>
 
 export const exportRoutes: Routes = async (app, deps) => {
   app.post('/export/docx', { bodyLimit: 8 * MEGABYTE, compress: false }, async ({ account, body }, reply) => {
-    const request = readRequest(body);
+    const request = await readRequest(body);
     const photos = await readPhotos(deps, account.teamId, request);
     const user = await deps.db
       .selectFrom('users')

@@ -3,6 +3,8 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { limits, MEGABYTE } from '@/config/limits';
+import { readDocx } from '../support/docx';
+import { sampleFinding, sampleReport } from '../support/wordSamples';
 import { clientOf, freshData, signUpAt, signUpForm, upsert, type TestAccount } from './support';
 import { bundleCommand, type Command } from './support/process';
 
@@ -112,6 +114,12 @@ test.each<[string, number, number, (size: number) => Promise<{ status: number }>
   ],
 ])('%s: %i are taken, one more gets %i', async (_name, limit, status, send) => {
   expect([(await send(limit)).status, (await send(limit + 1)).status]).toEqual([200, status]);
+});
+
+test('the longest report becomes a Word file within the small heap', async () => {
+  const report = sampleReport(times(limits.findingsPerInspection, () => sampleFinding()));
+  const { bytes } = await owner.post('/export/docx', report);
+  expect((await readDocx(bytes)).body.match(/"Heading2"/g)).toHaveLength(limits.findingsPerInspection);
 });
 
 test('a password needs eight characters', async () => {

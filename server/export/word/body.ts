@@ -1,6 +1,6 @@
-import type { Paragraph, Table } from 'docx';
 import { colors, inkOn } from '@/config/theme';
 import type { Report, ReportContent, ReportFinding, ReportRisk, ReportSignature } from '@/domain/report';
+import type { Markup } from '@/reports/html/markup';
 import type { ReportLocale } from '@/reports/locale';
 import { excerpt, spacedFingerprint } from '@/reports/text';
 import type { Picture, Pictures } from './pictures';
@@ -14,8 +14,6 @@ const SIGNATURE_BOX = { width: 240, height: 77 };
 const EXCERPT_LENGTH = 140;
 /** A finding with less text than this stays on the page of its first photos. */
 const SHORT_TEXT = 600;
-
-type Block = Paragraph | Table;
 
 export interface Context extends ReportLocale {
   write: Writer;
@@ -35,11 +33,11 @@ const label = ({ write }: Context, text: string, fill?: string): Cell => ({
 });
 
 const riskCell = ({ write }: Context, { label, color }: ReportRisk, keepNext?: boolean): Cell => ({
-  content: write.text(label, { keepNext }, { bold: true, color: hex(inkOn(`#${hex(color)}`)) }),
+  content: write.text(label, { keepNext }, { bold: true, color: inkOn(`#${hex(color)}`) }),
   fill: color,
 });
 
-const heading = ({ write }: Context, text: string): Block[] => write.text(text, { heading: 'Heading1' });
+const heading = ({ write }: Context, text: string): Markup[] => write.text(text, { style: 'Heading1' });
 
 /** Labelled rows; one without a value is left out. */
 const facts = (c: Context, rows: [string, string][], keepNext?: boolean): Cell[][] =>
@@ -50,7 +48,7 @@ const facts = (c: Context, rows: [string, string][], keepNext?: boolean): Cell[]
       { ...cell(c, value, keepNext), wide: true },
     ]);
 
-function opening(c: Context, { content: { company, client, inspection }, fingerprint }: Report): Block[] {
+function opening(c: Context, { content: { company, client, inspection }, fingerprint }: Report): Markup[] {
   const { t, write } = c;
   const logo = company.logo && c.photos.get(company.logo.key);
   const title = inspection.title.trim();
@@ -58,11 +56,11 @@ function opening(c: Context, { content: { company, client, inspection }, fingerp
     ...(logo ? [write.paragraph([c.pictures.place(logo, LOGO_BOX, t('kind.company'))])] : []),
     ...(company.name.trim() ? write.text(company.name, { style: 'Letterhead' }) : []),
     ...(title ? write.text(t('report.title'), { style: 'Label' }) : []),
-    ...write.text(title || t('report.title'), { heading: 'Title' }),
+    ...write.text(title || t('report.title'), { style: 'Title' }),
     ...(fingerprint
       ? []
       : write.text(`${t('report.draft')} – ${t('report.draftNote')}`, { style: 'Warning' })),
-    write.table(
+    ...write.table(
       [1, 3],
       facts(c, [
         [t('fields.client'), `${client.name}\n${client.note}`],
@@ -74,8 +72,8 @@ function opening(c: Context, { content: { company, client, inspection }, fingerp
   ];
 }
 
-function overview(c: Context, { totals, findings }: ReportContent): Block[] {
-  const { t, write } = c;
+function* actionRows(c: Context, findings: ReportFinding[]): Generator<Cell[]> {
+  const { t } = c;
   const columns = [
     t('report.number'),
     t('fields.description'),
@@ -84,35 +82,34 @@ function overview(c: Context, { totals, findings }: ReportContent): Block[] {
     t('fields.deadline'),
     t('fields.status'),
   ];
-  const actions = findings.map((finding, index) => [
-    cell(c, c.number(index + 1)),
-    cell(c, excerpt(finding.description, EXCERPT_LENGTH)),
-    riskCell(c, finding.risk),
-    cell(c, excerpt(finding.responsible, EXCERPT_LENGTH)),
-    cell(c, finding.deadline ? c.day(finding.deadline) : ''),
-    cell(c, t(`status.${finding.status}`)),
-  ]);
-  return [
-    ...heading(c, t('report.summary')),
-    write.table(
-      [1, 3],
-      [
-        ...totals.map((total) => [riskCell(c, total), cell(c, c.number(total.count))]),
-        [{ content: write.text(t('report.total'), { style: 'Label' }) }, cell(c, c.number(findings.length))],
-      ],
-    ),
-    ...heading(c, t('report.actions')),
-    write.table(
-      [7, 36, 13, 18, 15, 11],
-      [columns.map((name) => label(c, name, colors.brand.tint)), ...actions],
-      {
-        headed: true,
-      },
-    ),
-  ];
+  yield columns.map((name) => label(c, name, colors.brand.tint));
+  for (const [index, finding] of findings.entries()) {
+    yield [
+      cell(c, c.number(index + 1)),
+      cell(c, excerpt(finding.description, EXCERPT_LENGTH)),
+      riskCell(c, finding.risk),
+      cell(c, excerpt(finding.responsible, EXCERPT_LENGTH)),
+      cell(c, finding.deadline ? c.day(finding.deadline) : ''),
+      cell(c, t(`status.${finding.status}`)),
+    ];
+  }
 }
 
-function findingBlocks(c: Context, finding: ReportFinding, index: number): Block[] {
+function* overview(c: Context, { totals, findings }: ReportContent): Generator<Markup> {
+  const { t, write } = c;
+  yield* heading(c, t('report.summary'));
+  yield* write.table(
+    [1, 3],
+    [
+      ...totals.map((total) => [riskCell(c, total), cell(c, c.number(total.count))]),
+      [{ content: write.text(t('report.total'), { style: 'Label' }) }, cell(c, c.number(findings.length))],
+    ],
+  );
+  yield* heading(c, t('report.actions'));
+  yield* write.table([7, 36, 13, 18, 15, 11], actionRows(c, findings), { headed: true });
+}
+
+function findingBlocks(c: Context, finding: ReportFinding, index: number): Markup[] {
   const { t, write } = c;
   const photos = finding.photos.map(({ key }, at): Cell => {
     const picture = c.photos.get(key);
@@ -132,8 +129,8 @@ function findingBlocks(c: Context, finding: ReportFinding, index: number): Block
     keepNext,
   );
   return [
-    ...write.text(t('finding.numbered', { number: index + 1 }), { heading: 'Heading2' }),
-    write.table(
+    ...write.text(t('finding.numbered', { number: index + 1 }), { style: 'Heading2' }),
+    ...write.table(
       [1, 1, 1, 1],
       [
         columns.map((name) => label(c, name, colors.brand.tint)),
@@ -147,11 +144,11 @@ function findingBlocks(c: Context, finding: ReportFinding, index: number): Block
       ],
     ),
     // Word joins tables that touch.
-    ...(photos.length > 0 ? [write.paragraph([], { style: 'Gap', keepNext }), grid(c, photos)] : []),
+    ...(photos.length > 0 ? [write.paragraph([], { style: 'Gap', keepNext }), ...grid(c, photos)] : []),
   ];
 }
 
-const grid = ({ write }: Context, cells: Cell[]): Table =>
+const grid = ({ write }: Context, cells: Cell[]): Iterable<Markup> =>
   write.table(
     [1, 1],
     pairsOf(cells).map(([first, second = { content: [] }]) => [first!, second]),
@@ -172,17 +169,17 @@ function signatureCell(c: Context, { name, role, svgPath, signedAt, utcOffset }:
   };
 }
 
-function closing(c: Context, { signatures, fingerprint }: Report): Block[] {
+function closing(c: Context, { signatures, fingerprint }: Report): Markup[] {
   const { t, write } = c;
   const signed = signatures.map((signature) => signatureCell(c, signature));
   return [
-    ...(signed.length > 0 ? [...heading(c, t('signing.signatures')), grid(c, signed)] : []),
+    ...(signed.length > 0 ? [...heading(c, t('signing.signatures')), ...grid(c, signed)] : []),
     ...(fingerprint
       ? [
           ...write.text(t('report.fingerprint'), {
             style: 'Label',
             keepNext: true,
-            spacing: { before: 200 },
+            spaceBefore: 200,
           }),
           ...write.text(spacedFingerprint(fingerprint), { style: 'Fingerprint' }),
         ]
@@ -190,15 +187,13 @@ function closing(c: Context, { signatures, fingerprint }: Report): Block[] {
   ];
 }
 
-/** In the order of the PDF. */
-export function bodyOf(c: Context, report: Report): Block[] {
+/** In the order of the PDF. Each piece is made when it is asked for. */
+export function* bodyOf(c: Context, report: Report): Generator<Markup> {
   const { findings } = report.content;
-  return [
-    ...opening(c, report),
-    ...(findings.length > 0 ? overview(c, report.content) : []),
-    ...heading(c, c.t('kinds.finding')),
-    ...(findings.length > 0 ? [] : c.write.text(c.t('report.noFindings'))),
-    ...findings.flatMap((finding, index) => findingBlocks(c, finding, index)),
-    ...closing(c, report),
-  ];
+  yield* opening(c, report);
+  if (findings.length > 0) yield* overview(c, report.content);
+  yield* heading(c, c.t('kinds.finding'));
+  if (findings.length === 0) yield* c.write.text(c.t('report.noFindings'));
+  for (const [index, finding] of findings.entries()) yield* findingBlocks(c, finding, index);
+  yield* closing(c, report);
 }

@@ -1,15 +1,20 @@
-import { Document, Footer, Header, Packer, PageNumber, TextRun, type IStylesOptions } from 'docx';
+import { Document, Footer, Header, Packer, Paragraph, type IStylesOptions } from 'docx';
+import JSZip from 'jszip';
 import { papers } from '@/config/print';
 import { colors, tones } from '@/config/theme';
 import type { Report } from '@/domain/report';
+import type { Markup } from '@/reports/html/markup';
 import type { ReportLocale } from '@/reports/locale';
 import { excerpt } from '@/reports/text';
+import { inSlices } from '../slices';
 import { bodyOf, type Context } from './body';
 import { Pictures, type Picture } from './pictures';
-import { hex, Writer } from './writer';
+import { field, hex, Writer } from './writer';
 
 const TWIPS_PER_PIXEL = 15;
 const MARGIN = 1020;
+/** The library makes the package with an empty paragraph wherever our own XML goes. */
+const EMPTY = '<w:p/>';
 
 /** Sizes are in half-points. Fonts that every word processor has, or has a twin of. */
 function stylesFor({ language }: ReportLocale): IStylesOptions {
@@ -62,13 +67,24 @@ function stylesFor({ language }: ReportLocale): IStylesOptions {
 }
 
 /** The numbers are fields, so they stay right when the file is edited. */
-function pageNumbers({ t, write }: Context) {
-  const fields: Record<string, string> = { '\0': PageNumber.CURRENT, '\x01': PageNumber.TOTAL_PAGES };
+function pageNumbers({ t, write }: Context): Markup {
+  const fields: Record<string, Markup> = { '\0': field('PAGE'), '\x01': field('NUMPAGES') };
   const pieces = t('report.page', { page: '\0', pages: '\x01' }).split(/(\p{Cc})/u);
-  const runs = pieces.flatMap((piece) =>
-    fields[piece] ? new TextRun({ children: [fields[piece]] }) : write.runs(piece),
-  );
-  return write.paragraph(runs, { style: 'Label', alignment: 'end' });
+  const runs = pieces.map((piece) => fields[piece] ?? write.runs(piece));
+  return write.paragraph(runs, { style: 'Label', alignEnd: true });
+}
+
+/** Puts `content` in the `place` within a part of the package. */
+async function fill(
+  zip: JSZip,
+  part: string,
+  place: string | RegExp,
+  content: Iterable<Markup>,
+): Promise<void> {
+  const [before, after] = (await zip.file(part)!.async('string')).split(place);
+  const pieces = [Buffer.from(before!)];
+  await inSlices(content, ({ source }) => pieces.push(Buffer.from(source)));
+  zip.file(part, Buffer.concat([...pieces, Buffer.from(after!)]));
 }
 
 /** The report as an editable Word file. `photos` holds its images by media key. */
@@ -76,7 +92,7 @@ export async function wordFile(
   report: Report,
   photos: ReadonlyMap<string, Picture>,
   locale: ReportLocale,
-): Promise<Buffer> {
+): Promise<NodeJS.ReadableStream> {
   const { t, paper, rightToLeft } = locale;
   const { client, company, inspection } = report.content;
   const width = Math.round(papers[paper].width * TWIPS_PER_PIXEL);
@@ -101,11 +117,19 @@ export async function wordFile(
             margin: { top: 1300, bottom: 1200, left: MARGIN, right: MARGIN, header: 620, footer: 560 },
           },
         },
-        headers: { default: new Header({ children: header }) },
-        footers: { default: new Footer({ children: [pageNumbers(context)] }) },
-        children: bodyOf(context, report),
+        headers: { default: new Header({ children: [new Paragraph({})] }) },
+        footers: { default: new Footer({ children: [new Paragraph({})] }) },
+        children: [new Paragraph({})],
       },
     ],
   });
-  return context.pictures.addTo(await Packer.toBuffer(document));
+  const zip = await JSZip.loadAsync(await Packer.toBuffer(document));
+  await fill(zip, 'word/header1.xml', EMPTY, header);
+  await fill(zip, 'word/footer1.xml', EMPTY, [pageNumbers(context)]);
+  await fill(zip, 'word/document.xml', EMPTY, bodyOf(context, report));
+  await fill(zip, 'word/_rels/document.xml.rels', /(?=<\/Relationships>)/, context.pictures.relations());
+  for (const [{ bytes }, name] of context.pictures.fileNames) {
+    zip.file(`word/media/${name}`, bytes, { compression: 'STORE' });
+  }
+  return zip.generateNodeStream({ compression: 'DEFLATE' });
 }

@@ -1,58 +1,56 @@
-import { Drawing, Run } from 'docx';
-import JSZip from 'jszip';
+import type { Readable } from 'node:stream';
+import { markup, type Markup } from '@/reports/html/markup';
 
 export interface Size {
   width: number;
   height: number;
 }
 
-export interface Picture extends Size {
-  bytes: Buffer;
+export interface Picture<Bytes = Buffer | Readable> extends Size {
+  bytes: Bytes;
   type: 'jpg' | 'png';
 }
 
 const EMUS_PER_PIXEL = 9525;
-const BODY = 'word/document.xml';
-const RELATIONS = 'word/_rels/document.xml.rels';
+const DRAWING = 'http://schemas.openxmlformats.org/drawingml/2006';
 const IMAGE_RELATION = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships/image';
 
-/**
- * A document's pictures. The library's own `ImageRun` rewrites the whole body once per image, and hashes and
- * deflates each in JavaScript. So the library only draws their frames, and the files are added to its package.
- */
+/** A document's pictures. Each is stored once, however often it is shown. */
 export class Pictures {
-  private readonly names = new Map<Picture, string>();
+  readonly fileNames = new Map<Picture, string>();
   private placed = 0;
 
-  /** As large as fits the box, which is in pixels. */
-  place(picture: Picture, box: Size, description: string): Run {
-    const { type, width, height, bytes } = picture;
-    const fileName = this.names.get(picture) ?? `picture${this.names.size + 1}.${type}`;
-    this.names.set(picture, fileName);
+  /** A run with the picture, as large as fits the box, which is in pixels. */
+  place(picture: Picture, box: Size, description: string): Markup {
+    const { type, width, height } = picture;
+    const name = this.fileNames.get(picture) ?? `picture${this.fileNames.size + 1}.${type}`;
+    this.fileNames.set(picture, name);
     const scale = Math.min(box.width / width, box.height / height);
-    const scaled = (unit: number) => ({
-      x: Math.ceil(width * scale * unit),
-      y: Math.ceil(height * scale * unit),
-    });
-    const transformation = { pixels: scaled(1), emus: scaled(EMUS_PER_PIXEL) };
-    const docProperties = { id: String(++this.placed), name: fileName, description };
-    return new Run({
-      children: [new Drawing({ type, fileName, data: bytes, transformation }, { docProperties })],
-    });
+    const [cx, cy] = [width, height].map((length) => Math.ceil(length * scale * EMUS_PER_PIXEL));
+    return markup`
+      <w:r><w:drawing><wp:inline distT="0" distB="0" distL="0" distR="0">
+        <wp:extent cx="${cx}" cy="${cy}"/>
+        <wp:docPr id="${++this.placed}" name="${name}" descr="${description}"/>
+        <wp:cNvGraphicFramePr>
+          <a:graphicFrameLocks xmlns:a="${DRAWING}/main" noChangeAspect="1"/>
+        </wp:cNvGraphicFramePr>
+        <a:graphic xmlns:a="${DRAWING}/main"><a:graphicData uri="${DRAWING}/picture">
+          <pic:pic xmlns:pic="${DRAWING}/picture">
+            <pic:nvPicPr><pic:cNvPr id="0" name="${name}"/><pic:cNvPicPr/></pic:nvPicPr>
+            <pic:blipFill><a:blip r:embed="${name}"/><a:stretch><a:fillRect/></a:stretch></pic:blipFill>
+            <pic:spPr>
+              <a:xfrm><a:off x="0" y="0"/><a:ext cx="${cx}" cy="${cy}"/></a:xfrm>
+              <a:prstGeom prst="rect"><a:avLst/></a:prstGeom>
+            </pic:spPr>
+          </pic:pic>
+        </a:graphicData></a:graphic>
+      </wp:inline></w:drawing></w:r>`;
   }
 
-  async addTo(docx: Buffer): Promise<Buffer> {
-    const zip = await JSZip.loadAsync(docx);
-    const rewrite = async (path: string, change: (xml: string) => string) =>
-      zip.file(path, change(await zip.file(path)!.async('string')), { createFolders: false });
-    const relations = [...this.names.values()].map(
-      (name) => `<Relationship Id="${name}" Type="${IMAGE_RELATION}" Target="media/${name}"/>`,
+  /** What ties the names in the body to the files. */
+  relations(): Markup[] {
+    return [...this.fileNames.values()].map(
+      (name) => markup`<Relationship Id="${name}" Type="${IMAGE_RELATION}" Target="media/${name}"/>`,
     );
-    await rewrite(BODY, (xml) => xml.replace(/r:embed="rId\{([\w.]+)\}"/g, 'r:embed="$1"'));
-    await rewrite(RELATIONS, (xml) => xml.replace('</Relationships>', `${relations.join('')}$&`));
-    for (const [{ bytes }, name] of this.names) {
-      zip.file(`word/media/${name}`, bytes, { compression: 'STORE', createFolders: false });
-    }
-    return zip.generateAsync({ type: 'nodebuffer', compression: 'DEFLATE' });
   }
 }

@@ -74,7 +74,7 @@ function png(rows: Uint8Array, width: number, height: number): Buffer {
 }
 
 /** Black on white, in its own proportions. A bitmap, since only newer word processors show SVG. */
-export function signaturePicture(svgPath: string): Picture {
+export function signaturePicture(svgPath: string): Picture<Buffer> {
   const lines = linesOf(svgPath);
   const points = lines.flat();
   const span = (axis: keyof Point) => {
