@@ -6,10 +6,17 @@ import { workspace } from '../store/workspace';
 import { downloadFile } from '../sync';
 import type { Bytes } from './fileStoreType';
 
+const keyFor = async (bytes: Bytes): Promise<string> =>
+  mediaKeyFor(bytesToHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes))));
+
+/** A key that another program chose for its upload says nothing about the content. */
+const isIntact = async (key: string, bytes: Bytes): Promise<boolean> =>
+  !/^sha256-[0-9a-f]{64}$/.test(key) || key === (await keyFor(bytes));
+
 /** Stores the bytes under their hash. They upload once a saved record names the key. */
 export async function storeFile(content: Uint8Array): Promise<string> {
   const bytes = content as Bytes;
-  const key = mediaKeyFor(bytesToHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes))));
+  const key = await keyFor(bytes);
   try {
     await workspace().files.write(key, bytes);
   } catch (cause) {
@@ -18,12 +25,16 @@ export async function storeFile(content: Uint8Array): Promise<string> {
   return key;
 }
 
-/** From this device only. */
-export const readFile = (key: string): Promise<Bytes | undefined> => workspace().files.read(key);
-
-/** From this device, else from the server; undefined when neither can give it. */
+/** From this device, else from the server; undefined when neither can give it undamaged. */
 export async function fetchFile(key: string): Promise<Bytes | undefined> {
-  return (await readFile(key)) ?? downloadFile(key);
+  const { files } = workspace();
+  const held = await files.read(key).catch(() => undefined);
+  if (held && (await isIntact(key, held))) return held;
+  const fetched = await downloadFile(key);
+  if (!fetched || !(await isIntact(key, fetched))) return undefined;
+  // A damaged copy gives way only to a good one: it may be all that is left of a photo.
+  if (held) await files.remove(key).then(() => files.write(key, fetched));
+  return fetched;
 }
 
 /** An address for showing the file, downloading it first if need be. */

@@ -1,8 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { readPdf } from '../support/pdf';
 import { cameraPhoto, cornersOf, UPRIGHT } from '../support/photos';
-import { samplePhoto, seedInspection, seedPlan } from '../support/seedReport';
+import { keyOf, samplePhoto, seedInspection, seedPlan, upload } from '../support/seedReport';
 import { expect, expectAccessible, openAs, PHONE, pushAll, test, upsert } from './support';
 import { button, choosePhotos, exportPdf, field } from './support/recording';
 
@@ -161,4 +162,51 @@ test("a draft prints its photos upright, and its PDF follows a teammate's edit",
   await page.evaluate(() => window.dispatchEvent(new Event('online')));
   await expect(page.getByText('Alpha Foods - Renamed - 2027-01-06.pdf')).toBeVisible();
   expect((await download(page)).title).toBe('Renamed');
+});
+
+test('an older seal exports as it was signed, and a damaged photo is named or fetched again', async ({
+  page,
+  account,
+  server,
+}) => {
+  const photo = await samplePhoto(0, 720);
+  const { inspectionId, data } = await seedInspection(account, {
+    findings: [{ description: 'Newer wording' }],
+    photos: [photo],
+    signers: ['Ines Roth'],
+  });
+  const [seal] = data.all('seal');
+  const body = String((await account.get(`/media/${seal.bodyKey}`)).bytes).replace('Newer', 'Older');
+  const bodyKey = await upload(account, Buffer.from(body));
+  const fingerprint = bodyKey.replace('sha256-', '');
+  const updatedAt = '2020-01-01T00:00:00.000Z';
+  await pushAll(account, [upsert('seal', { ...seal, id: randomUUID(), bodyKey, fingerprint, updatedAt })]);
+  await openAs(page, account, `${server.url}/inspections/${inspectionId}`);
+  await button(page, 'Export that version').click();
+  const older = await download(page);
+  expect(older.text).toMatch(new RegExp(`Older wording.*${fingerprint.slice(0, 8)}`));
+
+  // Cut short, it still starts as a JPEG does.
+  await page.evaluate(
+    ([name, key]) =>
+      new Promise((done) => {
+        const opening = indexedDB.open(name);
+        opening.onsuccess = () => {
+          const files = opening.result.transaction('files', 'readwrite').objectStore('files');
+          const held = files.get(key);
+          held.onsuccess = () => files.put({ ...held.result, blob: held.result.blob.slice(0, 3000) }, key);
+          files.transaction.oncomplete = done;
+        };
+      }),
+    [`files-${account.user.id}`, keyOf(photo.print)],
+  );
+  server.setFault(500, /^\/media/);
+  await page.goBack();
+  await button(page, 'Export PDF').click();
+  await expect(page.getByText(/: Finding 1 – Photo 1$/)).toBeVisible();
+  server.setFault('none');
+  await button(page, 'Try again').click();
+  const current = await download(page);
+  expect(current.text).toMatch(new RegExp(`Newer wording.*${seal.fingerprint.slice(0, 8)}`));
+  expect(current.bytes.includes(photo.print)).toBe(true);
 });
