@@ -52,7 +52,8 @@ export function chooseFonts(text: string, language: string): FontChoice {
   const order = [...ALPHABETS, ...SIGNS, ...eastAsian(text, language)];
   const used = new Set<Family>(['Inter']);
   const uncovered: string[] = [];
-  for (const character of new Set(text)) {
+  // Inter has all of ASCII, which is most of any HTML.
+  for (const character of new Set(text.replace(/[ -~]+/g, ''))) {
     if (INVISIBLE.test(character)) continue;
     const family = order.find((one) => codePointsOf(one).has(character.codePointAt(0)!));
     if (family) used.add(family);

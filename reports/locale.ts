@@ -11,9 +11,19 @@ export interface ReportLocale extends Format {
   paper: Paper;
 }
 
+/** A long report asks for the same few labels thousands of times, and i18next looks each up afresh. */
+function remembering(t: TFunction): TFunction {
+  const texts = new Map<string, unknown>();
+  return ((...call: Parameters<TFunction>) => {
+    const id = JSON.stringify(call);
+    if (!texts.has(id)) texts.set(id, t(...call));
+    return texts.get(id);
+  }) as TFunction;
+}
+
 export const reportLocale = (t: TFunction, language: string, country: string): ReportLocale => ({
   ...formatFor(language, country),
-  t,
+  t: remembering(t),
   language,
   rightToLeft: isRightToLeft(language),
   paper: paperFor(country),

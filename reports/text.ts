@@ -8,8 +8,11 @@ export const printable = (text: string): string =>
 
 /** On one line, and cut to `length` characters with an ellipsis, between words where it can be. */
 export function excerpt(text: string, length: number): string {
-  const characters = [...printable(text).replace(/\s+/g, ' ')];
-  if (characters.length <= length) return characters.join('');
+  const line = printable(text).replace(/\s+/g, ' ');
+  if (line.length <= length) return line;
+  // No character is longer than two code units.
+  const characters = [...line.slice(0, 2 * length + 1)];
+  if (characters.length <= length) return line;
   const cut = characters.slice(0, length - 1).join('');
   return `${cut.replace(/ \S{0,15}$/, '')}…`;
 }

@@ -1,11 +1,11 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
-/** Loads the export screen and warms up its print engine while an export is the `likely` next step. */
-export function useExportAhead(inspectionId: string, likely: boolean): void {
+/** Loads the export screen while the inspection is open. `Rehearsal` stands in for it until then. */
+export function useExportAhead(inspectionId: string): void {
   useFocusEffect(
     useCallback(() => {
-      if (likely) router.prefetch(`/inspections/${inspectionId}/export`);
-    }, [inspectionId, likely]),
+      router.prefetch(`/inspections/${inspectionId}/export`);
+    }, [inspectionId]),
   );
 }

@@ -49,7 +49,7 @@ function Editor({ id, client }: { id: string; client: Client }): ReactElement {
   const editable = !signed && !readOnly;
   const home = `/clients/${client.id}` as const;
 
-  useExportAhead(id, signed);
+  useExportAhead(id);
 
   const form = useAutosave<Details>({
     entity: 'inspection',

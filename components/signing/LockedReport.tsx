@@ -19,7 +19,7 @@ export function LockedReport({ seal }: { seal: Seal }): ReactElement {
   const { t } = useTranslation();
   const { inspectionId, bodyKey, fingerprint } = seal;
   const [report, setReport] = useState<Report>();
-  useExportAhead(inspectionId, true);
+  useExportAhead(inspectionId);
   useEffect(() => {
     fetchFile(bodyKey).then(
       (body) => body && setReport(sealedReport(new TextDecoder().decode(body), fingerprint)),

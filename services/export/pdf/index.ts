@@ -27,17 +27,18 @@ const AT_ONCE = 50;
 
 async function collect(keys: readonly string[], { signal, onPictures }: Oversight) {
   const pictures = new Map<string, Uint8Array>();
-  for (let done = 0; done < keys.length && !signal.aborted; done += AT_ONCE) {
-    onPictures(done, keys.length);
-    await Promise.all(
-      keys.slice(done, done + AT_ONCE).map(async (key) => {
-        const bytes = await fetchFile(key);
-        // A damaged file counts as missing, since it would stop the whole export.
-        if (bytes && headerOf(bytes)?.width) pictures.set(key, bytes);
-      }),
-    );
-  }
-  onPictures(keys.length, keys.length);
+  const waiting = [...keys].reverse();
+  let done = 0;
+  onPictures(done, keys.length);
+  const work = async (): Promise<void> => {
+    for (let key; !signal.aborted && (key = waiting.pop());) {
+      const bytes = await fetchFile(key);
+      // A file that is no image counts as missing, since it would stop the whole export.
+      if (bytes && headerOf(bytes)?.width) pictures.set(key, bytes);
+      if (++done % AT_ONCE === 0 || done === keys.length) onPictures(done, keys.length);
+    }
+  };
+  await Promise.all(Array.from({ length: AT_ONCE }, work));
   return pictures;
 }
 

@@ -10,10 +10,20 @@ import type { Pictures } from './types';
 export interface Manuscript {
   html: string;
   options: RenderOptions;
+  /** About how many bytes the engine will need. */
+  memory: number;
 }
 
 /** takumi-pdf keeps a header and a footer 20 px from the sheet's edge by itself. */
 const INSET = BAND_INSET - 20;
+
+/** As measured on reports of 50 to 2,000 findings. The most is what a phone's browser can be asked for at once. */
+const MEMORY = { perCharacter: 200, perPictureByte: 4, most: 500e6 };
+
+function memoryFor({ body }: Setting, pictures: Pictures): number {
+  const bytes = [...pictures.values()].reduce((sum, { length }) => sum + length, 0);
+  return Math.min(MEMORY.most, body.source.length * MEMORY.perCharacter + bytes * MEMORY.perPictureByte);
+}
 
 /** Thai has no spaces between words, and takumi-pdf no dictionary to find them. */
 const withThaiBreaks = (html: string): string =>
@@ -36,6 +46,7 @@ export function manuscriptOf(setting: Setting, pictures: Pictures): Manuscript {
     withThaiBreaks(marked ? source : source.replace(/[\u2066-\u2069]/g, ''));
   return {
     html: html(setting.body),
+    memory: memoryFor(setting, pictures),
     options: {
       css,
       header: html(markup`<div style="padding:${INSET}px ${MARGIN.right}px 0">${setting.header}</div>`),

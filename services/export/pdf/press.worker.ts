@@ -13,21 +13,33 @@ export interface Order {
 
 export type Outcome = { bytes: Uint8Array } | { failure: string };
 
-let engine: Promise<PdfRenderer> | undefined;
+interface Engine {
+  renderer: PdfRenderer;
+  /** Grows the engine's memory in one step. Left alone it takes thousands, and each sets off a garbage collection. */
+  reserve(bytes: number): void;
+}
+
+let engine: Promise<Engine> | undefined;
 const registered = new Map<string, Promise<unknown>>();
 
 async function register({ url, ...face }: Order['fonts'][number]): Promise<unknown> {
   const data = await (await fetch(url)).arrayBuffer();
-  return (await engine!).registerFont({ ...face, data });
+  return (await engine!).renderer.registerFont({ ...face, data });
+}
+
+async function start(url: string): Promise<Engine> {
+  const { __wbindgen_malloc: take, __wbindgen_free: giveBack } = await startEngine({ module_or_path: url });
+  return { renderer: new PdfRenderer(), reserve: (bytes) => giveBack(take(bytes, 1), bytes, 1) };
 }
 
 async function work({ engine: url, fonts, rehearsal, job }: Order): Promise<void> {
-  engine ??= startEngine({ module_or_path: url }).then(() => new PdfRenderer());
+  engine ??= start(url);
   for (const font of fonts) if (!registered.has(font.url)) registered.set(font.url, register(font));
   await Promise.all(registered.values());
-  const renderer = await engine;
+  const { renderer, reserve } = await engine;
   if (rehearsal) await renderer.render(rehearsal.html, rehearsal.options);
   if (!job) return;
+  reserve(job.memory);
   const bytes = await renderer.render(job.html, job.options);
   self.postMessage({ bytes } satisfies Outcome, { transfer: [bytes.buffer as ArrayBuffer] });
 }
