@@ -33,7 +33,9 @@ export class Replica {
 
   static async open(shelf: Shelf): Promise<Replica> {
     const replica = new Replica(shelf);
-    for (const [kind, pages] of replica.parse(await shelf.readNew())) replica.pages[kind].set(pages);
+    await shelf.readAll((values) => {
+      for (const [kind, pages] of replica.parse(values)) replica.pages[kind].set(pages);
+    });
     replica.tables = perKind((kind) => new Table(replica.pages[kind].rows())) as unknown as Replica['tables'];
     replica.data = new Dataset(replica.tables);
     // A failed refresh is repeated by the next write, which reports it.

@@ -27,7 +27,6 @@ export function openShelf(accountId: string): Shelf {
   const partCounts = new Map<string, number>();
   const locks = new Map<string, Promise<unknown>>();
   let journal: { steps: Step[]; parts: number } | undefined;
-  let loaded = false;
 
   const ownKeys = async (): Promise<string[]> =>
     (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
@@ -63,9 +62,8 @@ export function openShelf(accountId: string): Shelf {
   }
 
   return {
-    async readNew() {
+    async readAll(take) {
       const values: Values = new Map();
-      if (loaded) return values;
       const keys = await ownKeys();
       const stored: Values = new Map(keys.length > 0 ? await AsyncStorage.multiGet(keys) : []);
       const unreadable = recover(stored);
@@ -78,9 +76,10 @@ export function openShelf(accountId: string): Shelf {
         partCounts.set(key, parts.length);
         values.set(key, parts.join(''));
       }
-      loaded = true;
-      return values;
+      take(values);
     },
+
+    readNew: async () => new Map(),
 
     async write(values) {
       await replay();

@@ -11,6 +11,12 @@ interface Schema extends DBSchema {
   };
 }
 
+/** A few megabytes. */
+const PORTION = 100;
+
+const valuesOf = (rows: Schema['values']['value'][]): Values =>
+  new Map(rows.map(({ key, text }) => [key, text]));
+
 /** IndexedDB, shared by the account's tabs. */
 export function openShelf(accountId: string): Shelf {
   const name = `records-${accountId}`;
@@ -21,12 +27,28 @@ export function openShelf(accountId: string): Shelf {
   let seen = 0;
 
   return {
+    // The browser fetches the next portion while this one is parsed, and the texts are never all in memory.
+    readAll: (take) =>
+      database.run(async (db) => {
+        const { store, done } = db.transaction('values');
+        const read = async (): Promise<void> => {
+          let rows = await store.getAll(null, PORTION);
+          while (rows.length > 0) {
+            const next = store.getAll(IDBKeyRange.lowerBound(rows.at(-1)!.key, true), PORTION);
+            for (const { revision } of rows) if (revision > seen) seen = revision;
+            take(valuesOf(rows));
+            rows = await next;
+          }
+        };
+        await Promise.all([read(), done]);
+      }),
+
     async readNew() {
       const rows = await database.run((db) =>
         db.getAllFromIndex('values', 'revision', IDBKeyRange.lowerBound(seen, true)),
       );
       seen = rows.at(-1)?.revision ?? seen;
-      return new Map(rows.map(({ key, text }) => [key, text])) satisfies Values;
+      return valuesOf(rows);
     },
 
     async write(values) {

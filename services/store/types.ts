@@ -7,7 +7,9 @@ export type Values = Map<string, string | null>;
 
 /** One account's key-value storage on this platform. */
 export interface Shelf {
-  /** Every value at first; after that, only what other tabs have written since. */
+  /** Hands over every value, as they all stood at one moment, in one portion or several. Call it first. */
+  readAll(take: (values: Values) => void): Promise<void>;
+  /** What other tabs have written since the last reading. */
   readNew(): Promise<Values>;
   /** Stores all of the values or none. */
   write(values: Values): Promise<void>;

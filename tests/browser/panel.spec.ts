@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import ICAL from 'ical.js';
@@ -270,6 +271,27 @@ test('draws only the rows in view, and scrolls to a bookmarked client', async ({
   await expect(page.locator('[data-row][aria-current=true]')).toBeInViewport();
   await expect(page.getByRole('table')).toHaveAttribute('aria-rowcount', '201');
   expect(await rowsOf(page, 'clients').count()).toBeLessThan(50);
+
+  // Storage is read in portions of 100 values.
+  const values = Array.from({ length: 250 }, (_, index) => ({
+    key: `client/${1000 + index}`,
+    text: JSON.stringify([{ ...last.record, id: randomUUID() }]),
+    revision: 1,
+  }));
+  await page.evaluate(
+    ({ name, values }) =>
+      new Promise((stored) => {
+        const opening = indexedDB.open(name);
+        opening.onsuccess = () => {
+          const writing = opening.result.transaction('values', 'readwrite');
+          for (const value of values) writing.objectStore('values').put(value);
+          writing.oncomplete = () => stored(true);
+        };
+      }),
+    { name: `records-${account.user.id}`, values },
+  );
+  await page.reload();
+  await expect(page.getByRole('table')).toHaveAttribute('aria-rowcount', '451');
 });
 
 test('on a phone, a card pushes the detail, and deleting names what goes', async ({
