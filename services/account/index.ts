@@ -75,13 +75,17 @@ export const confirmPasswordReset = (token: string, password: string): Promise<u
 /** Works offline. The account's data stays on the device for its return, unless `removeData` is set. */
 export async function signOut({ removeData }: { removeData: boolean }): Promise<void> {
   const { replica, files } = workspace();
-  const revoking = callServer({ method: 'POST', url: '/auth/logout' });
+  // Without a signal, this call outlasts the disconnection.
+  const revoking = callServer({ method: 'POST', url: '/auth/logout', signal: undefined });
   void revoking.catch(() => undefined);
   disconnect();
   await host.writeToken(null);
   useSession.setState({ phase: 'signedOut', refused: false, ...(removeData && { account: undefined }) });
   if (!removeData) return;
-  await replica.shelf.exclusive('write', () => Promise.all([replica.shelf.destroy(), files.destroy()]));
+  const { shelf } = replica;
+  const destroy = (): Promise<unknown> => Promise.all([shelf.destroy(), files.destroy()]);
+  // A round that already has its answer writes its last first.
+  await shelf.exclusive('sync', () => shelf.exclusive('upload', () => shelf.exclusive('write', destroy)));
   await remember(undefined);
 }
 

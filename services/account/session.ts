@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { AxiosRequestConfig } from 'axios';
 import { create } from 'zustand';
 import type { Me, Profile, User } from '@/domain/account';
+import { isUuid } from '@/domain/fields';
 import { isSame } from '@/domain/merge';
 import { ApiError, connectTo, type Call } from '../api';
 import { openFileStore } from '../media/fileStore';
@@ -35,12 +36,12 @@ export interface Session {
 
 export const useSession = create<Session>(() => ({ phase: 'starting' }));
 
-let call: Call | undefined;
+let link: { call: Call; cutter: AbortController } | undefined;
 let profileCheckedAt = 0;
 
 /** A call as the signed-in user. A 401 signs the user out and keeps their data. */
 export const callServer = <T>(request: AxiosRequestConfig): Promise<T> =>
-  call ? call<T>(request) : Promise.reject(new ApiError('Not signed in', 401));
+  link ? link.call<T>(request) : Promise.reject(new ApiError('Not signed in', 401));
 
 export async function remember(account: LastAccount | undefined): Promise<void> {
   if (account) await AsyncStorage.setItem(LAST_ACCOUNT, JSON.stringify(account));
@@ -70,9 +71,11 @@ afterEachSync(async () => {
   if (changes) await updateLocal(UNSENT_PROFILE, (unsent) => (isSame(unsent, changes) ? undefined : unsent));
 });
 
+/** Also ends the calls in flight: a late answer would be stored over what the next sign-in has saved. */
 export function disconnect(): void {
   stopSync();
-  call = undefined;
+  link?.cutter.abort();
+  link = undefined;
 }
 
 async function onRefused(token: string, removed: boolean): Promise<void> {
@@ -100,34 +103,41 @@ export async function enter(account: LastAccount, token: string | null): Promise
   if (!token) return;
 
   const send = connectTo(account.server, token);
-  const asUser: Call = async <T>(request: AxiosRequestConfig) => {
+  const cutter = new AbortController();
+  const call: Call = async <T>(request: AxiosRequestConfig) => {
     try {
-      return await send<T>(request);
+      return await send<T>({ signal: cutter.signal, ...request });
     } catch (error) {
-      if (error instanceof ApiError && error.status === 401 && call === asUser)
+      if (error instanceof ApiError && error.status === 401 && link?.call === call)
         await onRefused(token, error.code === 'removed');
       throw error;
     }
   };
-  call = asUser;
+  link = { call, cutter };
   profileCheckedAt = 0;
-  startSync(workspace(), asUser);
+  startSync(workspace(), call);
   host.keepData();
+}
+
+/** An unreadable entry costs a sign-in, not the data behind it. */
+function accountIn(stored: string | null): LastAccount | undefined {
+  try {
+    const account = JSON.parse(stored ?? '') as LastAccount;
+    return isUuid(account.user.id) ? account : undefined;
+  } catch {
+    return undefined;
+  }
 }
 
 async function resume(): Promise<void> {
   try {
     const [stored, token] = await Promise.all([AsyncStorage.getItem(LAST_ACCOUNT), host.readToken()]);
-    const account = stored ? (JSON.parse(stored) as LastAccount) : undefined;
+    const account = accountIn(stored);
     if (account && (token || account.removed)) return await enter(account, account.removed ? null : token);
     disconnect();
     useSession.setState({ phase: 'signedOut', account }, true);
   } catch (cause) {
-    // An unreadable account entry costs a sign-in, not the data behind it.
-    useSession.setState(
-      cause instanceof SyntaxError ? { phase: 'signedOut' } : { phase: 'failed', error: storageError(cause) },
-      true,
-    );
+    useSession.setState({ phase: 'failed', error: storageError(cause) }, true);
   }
 }
 

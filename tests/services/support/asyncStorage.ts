@@ -15,6 +15,7 @@ function write(key: string, value?: string) {
 // Imported before the shelf, this takes the native module's place.
 jest.doMock('@react-native-async-storage/async-storage', () => ({
   getAllKeys: async () => [...disk.values.keys()],
+  getItem: async (key: string) => disk.values.get(key) ?? null,
   multiGet: async (keys: string[]) => keys.map((key) => [key, disk.values.get(key) ?? null]),
   setItem: async (key: string, value: string) => write(key, value),
   removeItem: async (key: string) => write(key),

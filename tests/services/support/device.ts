@@ -14,7 +14,7 @@ import { Uploader } from '@/services/sync/uploads';
 
 export { disk };
 
-function filesInMemory(clock: () => number): FileStore {
+export function filesInMemory(clock: () => number): FileStore {
   const files = new Map();
   return {
     write: async (key, bytes) => void files.set(key, { bytes, at: clock() }),

@@ -1,0 +1,108 @@
+import { disk, filesInMemory } from './support/device';
+import { randomUUID } from 'node:crypto';
+import { save } from '@/domain/commands/records';
+import { PASSWORD, pushAll, startTestServer, until, upsert, type TestServer } from '../server/support';
+
+const keychain = new Map<string, string>();
+jest.doMock('expo-secure-store', () => ({
+  getItemAsync: async (key) => keychain.get(key) ?? null,
+  setItemAsync: async (key, value) => keychain.set(key, value),
+  deleteItemAsync: async (key) => keychain.delete(key),
+}));
+jest.doMock('expo-crypto', () => ({ randomUUID }));
+jest.doMock('expo-network', () => ({ addNetworkStateListener() {} }));
+jest.doMock('react-native', () => ({ AppState: { addEventListener() {} } }));
+jest.doMock('@/services/media/fileStore', () => ({ openFileStore: () => filesInMemory(Date.now) }));
+
+const { signIn, signOut, startSession, useSession } = jest.requireActual('@/services/account');
+const { disconnect } = jest.requireActual('@/services/account/session');
+const { dataset, perform } = jest.requireActual('@/services/store');
+const { syncNow } = jest.requireActual('@/services/sync');
+
+let server: TestServer;
+/** Holds back the answer to the next call of this route. */
+let slow: { route: string; release?: () => void } | undefined;
+
+beforeAll(async () => {
+  server = await startTestServer({
+    prepare: (app) =>
+      app.addHook('onSend', async ({ routeOptions }) => {
+        const held = slow;
+        if (held?.route === routeOptions.url && !held.release)
+          await new Promise<void>((resolve) => (held.release = resolve));
+      }),
+  });
+});
+afterEach(disconnect);
+afterAll(() => server.stop());
+
+async function signedIn() {
+  const account = await server.signUp();
+  const enter = () => signIn({ email: account.user.email, password: PASSWORD }, server.url);
+  await pushAll(account, [upsert('client', { name: 'First' })]);
+  await enter();
+  await syncNow();
+  return { account, enter };
+}
+
+/** Starts a round that stalls at this route. The function that it gives lets the round end. */
+async function stalledAt(route: string) {
+  slow = { route };
+  const round = syncNow();
+  await until(() => !!slow.release);
+  return () => (slow.release(), round);
+}
+
+const names = () =>
+  dataset()
+    .all('client')
+    .map(({ name }) => name)
+    .sort();
+
+test('an answer that arrives after the local copy was removed leaves nothing, and hides nothing later', async () => {
+  const { account, enter } = await signedIn();
+  await pushAll(account, [
+    upsert('device', { name: 'Hoist', lastReview: '2027-01-06', cycleMonths: 12, clientId: randomUUID() }),
+  ]);
+  const finish = await stalledAt('/sync/pull');
+  await signOut({ removeData: true });
+  await finish();
+  expect([...disk.values.keys()].join()).not.toContain(account.user.id);
+
+  await enter();
+  await syncNow();
+  expect(names()).toEqual(['First']);
+});
+
+test('an answer to an earlier sign-in does not overwrite work that was saved since', async () => {
+  const { enter } = await signedIn();
+  await perform(save('client', randomUUID(), { name: 'Second' }));
+  const finish = await stalledAt('/sync/push');
+  await signOut({ removeData: false });
+  await enter();
+  disconnect();
+  const id = randomUUID();
+  await perform(save('client', id, { name: 'Third' }));
+  await finish();
+
+  await startSession();
+  await syncNow();
+  const { body } = await server.stranger.get('/sync/pull', {
+    authorization: `Bearer ${keychain.get('token')}`,
+  });
+  expect(body.changes.map(({ entityId }) => entityId)).toContain(id);
+});
+
+test.each(['{"user', '7', '{}', '{"user":{}}', '{"user":{"id":7}}'])(
+  'the account entry %s costs a sign-in, not the data',
+  async (junk) => {
+    const { enter } = await signedIn();
+    disconnect();
+    await perform(save('client', randomUUID(), { name: 'Unsent' }));
+    disk.values.set('lastAccount', junk);
+    await startSession();
+    expect(useSession.getState()).toEqual({ phase: 'signedOut' });
+    await enter();
+    expect(names()).toEqual(['First', 'Unsent']);
+  },
+);
