@@ -31,7 +31,10 @@ export const connectTo =
   async <T>(request: AxiosRequestConfig) => {
     const headers = { ...request.headers, ...(token && { Authorization: `Bearer ${token}` }) };
     try {
-      return (await axios.request<T>({ baseURL, timeout: TIMEOUT, ...request, headers })).data;
+      const answer = await axios.request<T>({ baseURL, timeout: TIMEOUT, ...request, headers });
+      // No call answers with a page: this is a Wi-Fi sign-in, or a proxy that stands in for the server.
+      if (/^text\/html/i.test(String(answer.headers['content-type']))) throw new ApiError('Not the server');
+      return answer.data;
     } catch (error) {
       if (!isAxiosError(error)) throw error;
       const { message = error.message, code } = refusalOf(error.response?.data);

@@ -1,6 +1,6 @@
 import type { Dataset } from '@/domain/dataset';
 import { printKeyOf } from '@/domain/findings';
-import { ApiError } from '../api';
+import { ApiError, isOffline } from '../api';
 import type { Bytes } from '../media/fileStoreType';
 import type { Device } from '../store/device';
 import type { Remote } from './remote';
@@ -24,7 +24,7 @@ function neededOffline(data: Dataset): string[] {
 
 export class Downloader {
   private readonly running = new Map<string, Promise<Bytes>>();
-  /** Files that their author has not uploaded yet are asked for less and less often. */
+  /** Files that the server does not give, as before their author's upload, are asked for less and less often. */
   private readonly absent = new Map<string, { misses: number; notBefore: number }>();
   private completeFor?: string[];
 
@@ -59,7 +59,7 @@ export class Downloader {
     try {
       await this.fetch(key);
     } catch (error) {
-      if (!(error instanceof ApiError) || error.status !== 404) throw error;
+      if (!(error instanceof ApiError) || isOffline(error) || error.status === 401) throw error;
       const misses = this.absent.get(key)?.misses ?? 0;
       const notBefore = this.device.clock() + Math.min(LONGEST_WAIT, FIRST_WAIT * 2 ** misses);
       this.absent.set(key, { misses: misses + 1, notBefore });

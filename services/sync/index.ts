@@ -23,6 +23,8 @@ const FILES_AFTER_START = 1500;
 const SWEEP_AFTER_START = 60_000;
 const DAMAGE_SEEN = 'sync/damageSeen';
 
+const untilAsked = (): number => Infinity;
+
 export interface Connection {
   state: 'connecting' | 'online' | 'offline' | 'error';
   /** Why the last round failed. */
@@ -49,7 +51,7 @@ export function afterEachSync(job: () => unknown): () => void {
 async function mendDamage(device: Device): Promise<void> {
   const damage = device.replica.damaged.join();
   if (damage === (device.replica.local<string>(DAMAGE_SEEN) ?? '')) return;
-  await startOver(device);
+  if (damage) await startOver(device);
   await device.replica.write((batch) => batch.setLocal(DAMAGE_SEEN, damage));
 }
 
@@ -63,19 +65,9 @@ export function startSync(device: Device, call: Call): void {
   const startedAt = Date.now();
 
   // A transfer that fails is tried again after the next round of records, which reports the connection.
-  const uploads = new Loop(() => uploader.run().catch(() => Infinity));
-  const downloads = new Loop(() =>
-    downloader.run().then(
-      () => Infinity,
-      () => Infinity,
-    ),
-  );
-  const sweeps = new Loop(() =>
-    sweepFiles(device).then(
-      () => Infinity,
-      () => Infinity,
-    ),
-  );
+  const uploads = new Loop(() => uploader.run().catch(untilAsked));
+  const downloads = new Loop(() => downloader.run().then(untilAsked, untilAsked));
+  const sweeps = new Loop(() => sweepFiles(device).then(untilAsked, untilAsked));
   const records: Loop = new Loop(async () => {
     const report = (connection: Connection): unknown =>
       active?.records === records && useConnection.setState(connection);

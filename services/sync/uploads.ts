@@ -57,11 +57,11 @@ export class Uploader {
 
   private async send({ id, failures }: Upload): Promise<void> {
     const { replica, files, clock } = this.device;
-    const bytes = await files.read(id);
     try {
+      const bytes = await files.read(id);
       if (bytes) await this.remote.upload(id, bytes);
     } catch (error) {
-      if (!(error instanceof ApiError) || error.status === 401) throw error;
+      if (error instanceof ApiError && error.status === 401) throw error;
       // Being offline uses up no retry: this throws unless the server is there.
       if (isOffline(error)) await this.remote.ping();
       this.notBefore.set(id, clock() + FIRST_BACKOFF * 2 ** failures);

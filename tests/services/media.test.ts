@@ -1,8 +1,8 @@
 import { syncInTurn, twoDevices } from './support/scenes';
 import { once } from 'node:events';
-import { request } from 'node:http';
+import { createServer, request } from 'node:http';
 import { addPhotos, removePhoto } from '@/domain/commands/findings';
-import { ApiError } from '@/services/api';
+import { ApiError, connectTo } from '@/services/api';
 import { sweepFiles } from '@/services/sync/sweep';
 import { hasFailed, waitingUploads } from '@/services/sync/uploads';
 import { DAY, startTestServer, type TestServer } from '../server/support';
@@ -46,6 +46,43 @@ test('being offline uses up no retry', async () => {
   a.call = () => Promise.reject(new ApiError('No signal'));
   for (let tries = 0; tries < 10; tries++) await expect(a.uploader.run()).rejects.toThrow('No signal');
   expect(waitingUploads(a.replica).map(({ failures }) => failures)).toEqual([0, 0]);
+});
+
+test('a file that cannot be read fails alone', async () => {
+  const { a, photo } = await withPhoto();
+  const { read } = a.files;
+  a.files.read = (key) =>
+    key === photo.printKey ? Promise.reject(new Error('NotReadableError')) : read(key);
+  await a.uploader.run();
+  expect(waitingUploads(a.replica)).toEqual([{ id: photo.printKey, failures: 1 }]);
+});
+
+test('files that the server fails to give hold up no others', async () => {
+  const { a, b, inspection, finding } = await withPhoto();
+  const more = await Promise.all(Array.from({ length: 5 }, () => a.takePhoto()));
+  await a.perform(addPhotos(inspection, finding, more));
+  await a.sync();
+  const [{ download }, last] = [b.remote, more.at(-1).printKey];
+  b.remote.download = (key) => (key === last ? download(key) : Promise.reject(new ApiError('Broken', 500)));
+  await b.sync();
+  expect(await b.files.keys()).toEqual([last]);
+});
+
+test('a page in place of the answer, as from a Wi-Fi sign-in, counts as being offline', async () => {
+  const { a, b, photo } = await withPhoto();
+  const portal = createServer((_request, response) =>
+    response.writeHead(200, { 'content-type': 'text/html; charset=utf-8' }).end('<h1>Welcome</h1>'),
+  );
+  await once(portal.listen(0, '127.0.0.1'), 'listening');
+  a.call = b.call = connectTo(`http://127.0.0.1:${portal.address().port}`);
+  try {
+    for (const transfer of [() => a.uploader.run(), () => b.downloader.fetch(photo.printKey), () => a.sync()])
+      await expect(transfer()).rejects.toMatchObject({ name: 'ApiError', status: undefined });
+  } finally {
+    portal.close().closeAllConnections();
+  }
+  expect(waitingUploads(a.replica).map(({ failures }) => failures)).toEqual([0, 0]);
+  expect(await b.files.keys()).toEqual([]);
 });
 
 test('field case 15: after an upload that is cut halfway, a second device gets nothing or all of it', async () => {
