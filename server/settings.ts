@@ -22,8 +22,11 @@ export interface Settings {
   logLevel: 'error' | 'warn' | 'info' | 'silent';
 }
 
+/** Such as `smtp://user:12/34@host`, which parses as port 12 of the host `user`. */
+const CUT_PASSWORD = /^\w+:\/\/[^/?#@]*:[^/?#@]*[/?#][^=]*@/;
+
 function isProxyRange(range: string): boolean {
-  const [address = '', bits] = range.split('/');
+  const [address = '', bits] = range.split(/\/(.*)/s);
   const widest = { 4: 32, 6: 128 }[isIP(address)];
   if (!widest) return ['loopback', 'linklocal', 'uniquelocal'].includes(range);
   return bits === undefined || (/^[1-9]\d*$/.test(bits) && Number(bits) <= widest);
@@ -44,10 +47,11 @@ export function readSettings(env: Environment): Settings {
     const value = read(name);
     if (!value) return undefined;
     const starts = schemes.map((scheme) => `${scheme}://`);
+    if (!starts.some((start) => value.toLowerCase().startsWith(start) && value.length > start.length))
+      refuse(name, `an address that starts with ${starts.join(' or ')}`);
     // A PostgreSQL address for a Unix socket has a user but no host, which `URL` refuses.
-    const fits =
-      starts.some((start) => value.startsWith(start)) && URL.canParse(value.replace('@/', '@host/'));
-    return fits ? value : refuse(name, `an address that starts with ${starts.join(' or ')}`);
+    const valid = URL.canParse(value.replace('@/', '@host/')) && !CUT_PASSWORD.test(value);
+    return valid ? value : refuse(name, 'a valid address, with any / ? # in its password percent-encoded');
   };
   const origin = (name: string): string | undefined => {
     const value = url(name, 'https', 'http');

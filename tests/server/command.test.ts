@@ -70,7 +70,10 @@ test.each([
   ['PUBLIC_URL', 'https://example.com/reports'],
   ['DATABASE_URL', 'mysql://example.com/reports'],
   ['SMTP_URL', 'mail.example.com'],
+  ['SMTP_URL', 'smtp://'],
+  ['SMTP_URL', 'smtp://user:12/34@mail.example.com'],
   ['MAIL_FROM', 'Reports'],
+  ['TRUST_PROXY', '10.0.0.0/8/3'],
   ['TRUST_PROXY', 'true'],
   ['TRUST_PROXY', '10.0.0.0/33'],
   ['SIGN_UP', 'no'],
@@ -83,6 +86,11 @@ test.each([
 test('SMTP needs a sender, and blank settings are unset ones', () => {
   expect(() => readSettings({ SMTP_URL: 'smtp://mail.example.com' })).toThrow('MAIL_FROM must be');
   expect(readSettings({ PORT: ' ', SMTP_URL: '', TRUST_PROXY: '' })).toEqual(readSettings({}));
+});
+
+test('a password with special characters is named as the cause, and a scheme may be in capitals', () => {
+  expect(() => readSettings({ SMTP_URL: 'smtp://user:a#b@mail.example.com' })).toThrow('percent-encoded');
+  expect(readSettings({ PUBLIC_URL: 'HTTPS://Example.com/' }).publicUrl).toBe('https://example.com');
 });
 
 test('the fullest log holds no secret', async () => {
