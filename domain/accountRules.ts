@@ -1,7 +1,7 @@
 import { object, string } from 'yup';
 import { matchLanguage } from '@/config/languages';
 import { limits } from '@/config/limits';
-import { cleanEmail, email, svgPath, text } from './fields';
+import { cleanEmail, email, plainText, svgPath, text } from './fields';
 
 // The account forms and their calls. Every message is a `RuleCode`, or `passwordShort` from `serverErrors`.
 
@@ -40,7 +40,13 @@ export const signUpSchema = object({
   name,
   timeZone,
   inviteCode: text()
-    .transform(cleanIfText((code) => code.replace(/[\s\p{Pd}\p{Cf}]/gu, '').toUpperCase()))
+    .transform(
+      cleanIfText((code) =>
+        plainText(code)
+          .replace(/[\s\p{Pd}]/gu, '')
+          .toUpperCase(),
+      ),
+    )
     .nullable(),
 });
 

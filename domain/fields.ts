@@ -12,7 +12,10 @@ export const MEDIA_KEY = /^[A-Za-z0-9][\w.-]{0,127}$/;
 
 export const isUuid = (value: string): boolean => UUID.test(value);
 export const isEmail = (value: string): boolean => value.length <= 254 && EMAIL.test(value);
-export const cleanEmail = (value: string): string => value.trim().toLowerCase();
+
+/** Without the invisible marks that come with a paste, and with full-width letters as plain ones. */
+export const plainText = (value: string): string => value.normalize('NFKC').replace(/\p{Cf}/gu, '');
+export const cleanEmail = (value: string): string => plainText(value).trim().toLowerCase();
 
 type Optional = StringSchema<string | undefined>;
 

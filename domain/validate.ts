@@ -4,7 +4,7 @@ import { instantAt } from './dates';
 import { RuleError, type RuleCode } from './errors';
 import { schemas, type Entity, type Records } from './records';
 
-const STAMPS = ['updatedAt', 'restoredAt', 'movedAt'];
+export const STAMPS = ['updatedAt', 'restoredAt', 'movedAt'];
 const TYPE_ERRORS = ['typeError', 'nullable'];
 
 /**

@@ -41,6 +41,10 @@ const api: Routes = async (app, deps) => {
     globalDecompression: false,
   });
   app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
+  app.addHook('onRequest', async ({ headers }) => {
+    // Many HTTP clients name a type on every call, and Fastify would then insist on a body.
+    if (!headers['transfer-encoding'] && !Number(headers['content-length'])) delete headers['content-type'];
+  });
   requireAccounts(app, deps.db);
   takeTurns(app);
 

@@ -1,9 +1,8 @@
 import { instantAt, type Instant } from '@/domain/dates';
 import { RuleError } from '@/domain/errors';
 import { instant, isUuid } from '@/domain/fields';
-import { aliveUntil } from '@/domain/merge';
 import { isEntity } from '@/domain/records';
-import { parseRecord } from '@/domain/validate';
+import { parseRecord, STAMPS } from '@/domain/validate';
 import type { Change } from '@/domain/wire';
 
 /** No record nests deeper, and comparing one that did could exhaust the stack. */
@@ -30,23 +29,28 @@ export const readInstant = (value: unknown, field: string): Instant =>
 
 export const opIdOf = (op: unknown): string => (isObject(op) && typeof op.id === 'string' ? op.id : '');
 
+function plausible<P extends object>(payload: P, now: Date): P {
+  const stamps = payload as Record<string, Instant>;
+  const field = STAMPS.find((name) => Date.parse(String(stamps[name])) > now.getTime() + FURTHEST_AHEAD);
+  return field ? refuse(field) : payload;
+}
+
 /** The change in a pushed op, or a `RuleError` that names the faulty field. */
 export function readOp(op: unknown, now: Date): Change {
   if (!isObject(op)) refuse('op');
-  const { entity, entityId, payload } = op;
+  const { entity, entityId } = op;
+  const payload = op.payload ?? {};
   if (typeof entity !== 'string' || !isEntity(entity)) refuse('entity');
   if (typeof entityId !== 'string' || !isUuid(entityId)) refuse('entityId');
   if (op.op !== 'upsert' && op.op !== 'delete') refuse('op');
   if (!isObject(payload) || Array.isArray(payload) || !isShallow(payload)) refuse('payload');
+  const updatedAt = readInstant(payload.updatedAt ?? op.createdAt, 'updatedAt');
 
   if (op.op === 'delete' || payload.deleted === true) {
-    const updatedAt = readInstant(payload.updatedAt, 'updatedAt');
-    const withOwner =
-      payload.withOwner === undefined ? undefined : readInstant(payload.withOwner, 'withOwner');
-    return { entity, entityId, op: 'delete', payload: { updatedAt, withOwner } };
+    const withOwner = payload.withOwner == null ? undefined : readInstant(payload.withOwner, 'withOwner');
+    return { entity, entityId, op: 'delete', payload: plausible({ updatedAt, withOwner }, now) };
   }
   if (payload.id !== entityId) refuse('id');
-  const record = parseRecord(entity, payload);
-  if (Date.parse(aliveUntil(record)) > now.getTime() + FURTHEST_AHEAD) refuse('updatedAt');
-  return { entity, entityId, op: 'upsert', payload: record };
+  const record = parseRecord(entity, { ...payload, updatedAt });
+  return { entity, entityId, op: 'upsert', payload: plausible(record, now) };
 }

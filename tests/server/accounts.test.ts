@@ -43,6 +43,24 @@ describe('signing up and in', () => {
     expect([again.status, again.body.code]).toEqual([409, 'emailTaken']);
   });
 
+  test('an address and a code are the same with the invisible marks of a paste, or in full width', async () => {
+    const owner = await server.signUp({ email: '\u202aida@example.com\u200b' });
+    expect(owner.user.email).toBe('ida@example.com');
+    expect((await signIn('ｉｄａ＠ｅｘａｍｐｌｅ．ｃｏｍ')).status).toBe(200);
+    const { inviteCode } = (await owner.get('/team')).body.team;
+    const wide = inviteCode.replace(/./g, (letter) => String.fromCharCode(letter.charCodeAt(0) + 0xfee0));
+    expect((await server.signUp({ inviteCode: wide })).user.teamId).toBe(owner.user.teamId);
+  });
+
+  test.each(['application/json', 'application/x-www-form-urlencoded'])(
+    'a call without a body may still name the type %s',
+    async (type) => {
+      const owner = await server.signUp();
+      for (const route of ['POST /team/invite-code', 'DELETE /team/invite-code', 'POST /auth/logout'])
+        expect((await owner.call(...route.split(' '), undefined, { 'content-type': type })).status).toBe(200);
+    },
+  );
+
   test('two sign-ups at once with one address make one account and one team', async () => {
     const teams = async () => (await server.db.selectFrom('teams').select('id').execute()).length;
     const [form, before] = [signUpForm(), await teams()];

@@ -84,6 +84,38 @@ test('a bad op is refused alone, with its field named', async () => {
   expect(await pullAll(account, 'client')).toMatchObject([{ name: 'Good', addedLater: 'kept' }]);
 });
 
+test('a record without a stamp, or a delete without a payload, takes the time of its op', async () => {
+  const account = await server.signUp();
+  const id = randomUUID();
+  const at = (hour: number) => ({
+    entity: 'riskLevel',
+    entityId: id,
+    createdAt: `2027-01-06T0${hour}:00:00Z`,
+  });
+  const level = (label: string) => ({ op: 'upsert', payload: { id, label, color: '#000000', rank: 4 } });
+  await pushAll(account, [
+    { ...at(2), ...level('Later') },
+    { ...at(1), ...level('Earlier') },
+  ]);
+  expect((await pullAll(account, 'riskLevel')).at(-1)).toMatchObject({
+    label: 'Later',
+    updatedAt: '2027-01-06T02:00:00.000Z',
+  });
+  await pushAll(account, [{ ...at(3), op: 'delete', payload: null }]);
+  expect(await pullAll(account, 'riskLevel')).toHaveLength(3);
+});
+
+test('no stamp at the end of time can freeze a record', async () => {
+  const account = await server.signUp();
+  const end = '2999-12-31T23:59:59.999Z';
+  const ops = [
+    { ...client(), op: 'delete', payload: { updatedAt: end } },
+    upsert('riskLevel', { label: 'Severe', color: '#000', rank: 4, movedAt: end }),
+  ];
+  const { body } = await account.post('/sync/push', numbered(ops));
+  expect(body.rejected.map(({ reason }) => reason)).toEqual(['invalid: updatedAt', 'invalid: movedAt']);
+});
+
 test('a seal is write-once; an identical repeat is accepted', async () => {
   const account = await server.signUp();
   const ids = { clientId: randomUUID(), inspectionId: randomUUID(), findings: [], photoIds: [] };
