@@ -16,7 +16,7 @@ export function parsePage(text: string): Row[] | undefined {
 export class Pages {
   private readonly pages = new Map<number, Row[]>();
   private homes?: Map<string, number>;
-  private last = -1;
+  private readonly reserved = new Set<number>();
 
   rows(): Row[] {
     return ([] as Row[]).concat(...this.pages.values());
@@ -24,7 +24,7 @@ export class Pages {
 
   /** Keeps a damaged page's number from being written over. */
   reserve(number: number): void {
-    this.last = Math.max(this.last, number);
+    this.reserved.add(number);
   }
 
   /** The new contents of the pages that the changes touch. Nothing changes until they are `set`. */
@@ -52,7 +52,9 @@ export class Pages {
       next += room;
     };
     for (const [number, rows] of this.pages) fill(number, staged.get(number) ?? rows);
-    for (let number = this.last + 1; next < added.length; number++) fill(number, []);
+    // Emptied pages are used again: on web each number keeps an entry, and the outbox empties with every sync.
+    for (let number = 0; next < added.length; number++)
+      if (!this.pages.has(number) && !this.reserved.has(number)) fill(number, []);
     return staged;
   }
 
@@ -64,7 +66,6 @@ export class Pages {
       if (this.homes) for (const row of rows) this.homes.set(row.id, number);
       if (rows.length > 0) this.pages.set(number, rows);
       else this.pages.delete(number);
-      this.reserve(number);
     }
     return before;
   }

@@ -90,6 +90,17 @@ test('long texts in any script stay under 1 MB a value and read back exactly', a
   expect((await device.start()).data.all('client').map(({ note }) => note)).toEqual(Array(180).fill('Short'));
 });
 
+test('an outbox that fills and empties keeps to one value', async () => {
+  const device = await deviceAlone();
+  const written = new Set<string>();
+  disk.beforeWrite = (key) => written.add(key);
+  for (let round = 0; round < 3; round++) {
+    await device.perform(clients(1));
+    await device.replica.write((batch) => batch.remove('op', device.replica.tables.op.all()[0].id));
+  }
+  expect([...written].filter((key) => key.includes('/op/'))).toHaveLength(1);
+});
+
 test('one account never sees another’s data', async () => {
   await recordFinding(await deviceAlone());
   expect((await new TestDevice(jest.fn()).start()).records()).toEqual({});
@@ -134,6 +145,6 @@ test('a damaged value is reported and kept, and all other records still load and
         if (intact.has(key)) expect(disk.values.get(key)).toBe(junk);
       },
     ),
-    { seed: 2027, numRuns: 200 },
+    { seed: Number(process.env.FUZZ_SEED ?? 2027), numRuns: 200 * Number(process.env.FUZZ_SCALE ?? 1) },
   );
 });
