@@ -41,10 +41,14 @@ function pendingOp(entry: Entry, { now, newId }: Stamper): PendingOp {
   };
 }
 
+export function resendFiles(batch: Batch, entry: Entry): void {
+  for (const id of mediaOf(entry)) batch.put('upload', { id, failures: 0 });
+}
+
 /** Queues a record and its files as they are, for a server that may have lost them. */
 export function resend(batch: Batch, entry: Entry, stamper: Stamper): void {
   batch.put('op', pendingOp(entry, stamper));
-  for (const id of mediaOf(entry)) batch.put('upload', { id, failures: 0 });
+  resendFiles(batch, entry);
 }
 
 /** Adds a user's edits to the batch, each with its outbox entry and uploads. */

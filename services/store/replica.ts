@@ -37,6 +37,9 @@ export class Replica {
       for (const [kind, pages] of replica.parse(values)) replica.pages[kind].set(pages);
     });
     replica.tables = perKind((kind) => new Table(replica.pages[kind].rows())) as unknown as Replica['tables'];
+    // The format is written with the first value, so without it the storage was wiped under a running app.
+    if (!replica.formatted && KINDS.some((kind) => replica.tables[kind].size > 0))
+      replica.damaged.push(FORMAT_KEY);
     replica.data = new Dataset(replica.tables);
     // A failed refresh is repeated by the next write, which reports it.
     shelf.watch(() => void replica.write(() => undefined).catch(() => undefined));

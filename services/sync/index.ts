@@ -9,7 +9,7 @@ import { workspace } from '../store/workspace';
 import { Downloader } from './downloads';
 import { RETURNED } from './incoming';
 import { Loop } from './loop';
-import { rewind, startOver, syncRecords } from './records';
+import { rewind, syncRecords } from './records';
 import { remoteOver } from './remote';
 import { sweepFiles } from './sweep';
 import { Uploader } from './uploads';
@@ -21,7 +21,6 @@ const AFTER_SAVE = 700;
 /** Leaves start-up to the first screen. */
 const FILES_AFTER_START = 1500;
 const SWEEP_AFTER_START = 60_000;
-const DAMAGE_SEEN = 'sync/damageSeen';
 
 const untilAsked = (): number => Infinity;
 
@@ -47,14 +46,6 @@ export function afterEachSync(job: () => unknown): () => void {
   return () => void jobs.delete(job);
 }
 
-/** What unreadable storage held comes back from the server, and what the outbox held is sent again. */
-async function mendDamage(device: Device): Promise<void> {
-  const damage = device.replica.damaged.join();
-  if (damage === (device.replica.local<string>(DAMAGE_SEEN) ?? '')) return;
-  if (damage) await startOver(device);
-  await device.replica.write((batch) => batch.setLocal(DAMAGE_SEEN, damage));
-}
-
 /** Syncs in the background from now on: after each save, when the network or the app returns, and by polling. */
 export function startSync(device: Device, call: Call): void {
   stopSync();
@@ -72,7 +63,6 @@ export function startSync(device: Device, call: Call): void {
     const report = (connection: Connection): unknown =>
       active?.records === records && useConnection.setState(connection);
     try {
-      await mendDamage(device);
       await syncRecords(device, remote);
       report({ state: 'online', error: undefined, lastSyncedAt: new Date().toISOString() });
       uploads.within(0);

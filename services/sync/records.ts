@@ -3,7 +3,7 @@ import { keyOf, schemas, type Entity, type Entry } from '@/domain/records';
 import type { OutboxOp, PullAnswer } from '@/domain/wire';
 import type { Batch } from '../store/batch';
 import { stamperOf, SYNC_MARK, syncMark, type Device } from '../store/device';
-import { resend } from '../store/outbox';
+import { resend, resendFiles } from '../store/outbox';
 import type { Replica } from '../store/replica';
 import type { PendingOp } from '../store/types';
 import { correctClock } from './clock';
@@ -11,6 +11,7 @@ import { takeChanges } from './incoming';
 import type { Remote } from './remote';
 
 const BATCH_LENGTH = 500_000;
+const DAMAGE_SEEN = 'sync/damageSeen';
 
 /**
  * One round. It pulls first, so that the device learns of a wrong clock, a restored server and deletes
@@ -19,6 +20,7 @@ const BATCH_LENGTH = 500_000;
 export function syncRecords(device: Device, remote: Remote): Promise<void> {
   return device.replica.shelf.exclusive('sync', async () => {
     await device.replica.write(() => undefined);
+    await mendDamage(device);
     await pull(device, remote);
     if (await push(device, remote)) await pull(device, remote);
   });
@@ -30,18 +32,27 @@ export function rewind(replica: Replica, batch: Batch, epoch = syncMark(replica)
 }
 
 /** Queues all that the device holds and pulls afresh, for when one side may have lost something. */
-export function startOver(device: Device, epoch?: string): Promise<void> {
+function startOver(device: Device, epoch?: string): Promise<void> {
   const { replica } = device;
   return replica.write((batch) => {
     const stamper = stamperOf(device);
     for (const entity of Object.keys(schemas) as Entity[]) {
       for (const record of replica.data.all(entity)) {
-        if (!replica.tables.op.get(keyOf(entity, record.id)))
-          resend(batch, { entity, record } as Entry, stamper);
+        const entry = { entity, record } as Entry;
+        if (replica.tables.op.get(keyOf(entity, record.id))) resendFiles(batch, entry);
+        else resend(batch, entry, stamper);
       }
     }
     rewind(replica, batch, epoch);
   });
+}
+
+/** What unreadable storage held comes back from the server, and what the outbox held is sent again. */
+async function mendDamage(device: Device): Promise<void> {
+  const damage = device.replica.damaged.join();
+  if (damage === (device.replica.local<string>(DAMAGE_SEEN) ?? '')) return;
+  if (damage) await startOver(device);
+  await device.replica.write((batch) => batch.setLocal(DAMAGE_SEEN, damage));
 }
 
 async function pull(device: Device, remote: Remote): Promise<void> {
