@@ -7,6 +7,8 @@ export class ApiError extends Error {
     readonly status?: number,
     /** Has its text under `serverErrors` or `errors` in the locale files. */
     readonly code?: string,
+    /** The part of the body that was refused. */
+    readonly field?: string,
   ) {
     super(message);
     this.name = 'ApiError';
@@ -17,7 +19,7 @@ export type Call = <T>(request: AxiosRequestConfig) => Promise<T>;
 
 const TIMEOUT = 30_000;
 
-function refusalOf(body: unknown): { message?: string; code?: string } {
+function refusalOf(body: unknown): { message?: string; code?: string; field?: string } {
   try {
     return { ...(body instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(body)) : body) };
   } catch {
@@ -37,8 +39,8 @@ export const connectTo =
       return answer.data;
     } catch (error) {
       if (!isAxiosError(error)) throw error;
-      const { message = error.message, code } = refusalOf(error.response?.data);
-      throw new ApiError(message, error.response?.status, code);
+      const { message = error.message, code, field } = refusalOf(error.response?.data);
+      throw new ApiError(message, error.response?.status, code, field);
     }
   };
 

@@ -57,11 +57,17 @@ export async function signIn(
   }
 }
 
-export const signUp = (
+export async function signUp(
   details: { email: string; password: string; inviteCode?: string } & Partial<Profile>,
   server = knownServer(),
-): Promise<void> =>
-  admit(server, '/auth/signup', { timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone, ...details });
+): Promise<void> {
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  await admit(server, '/auth/signup', { timeZone, ...details }).catch((error: unknown) => {
+    // The user cannot mend a zone that the server does not know. The account starts in UTC instead.
+    if (!(error instanceof ApiError) || error.field !== 'timeZone') throw error;
+    return admit(server, '/auth/signup', details);
+  });
+}
 
 export const requestPasswordReset = (
   email: string,

@@ -1,7 +1,15 @@
 import { disk, filesInMemory } from './support/device';
 import { randomUUID } from 'node:crypto';
 import { save } from '@/domain/commands/records';
-import { PASSWORD, pushAll, startTestServer, until, upsert, type TestServer } from '../server/support';
+import {
+  PASSWORD,
+  pushAll,
+  signUpForm,
+  startTestServer,
+  until,
+  upsert,
+  type TestServer,
+} from '../server/support';
 
 const keychain = new Map<string, string>();
 jest.doMock('expo-secure-store', () => ({
@@ -14,7 +22,7 @@ jest.doMock('expo-network', () => ({ addNetworkStateListener() {} }));
 jest.doMock('react-native', () => ({ AppState: { addEventListener() {} } }));
 jest.doMock('@/services/media/fileStore', () => ({ openFileStore: () => filesInMemory(Date.now) }));
 
-const { signIn, signOut, startSession, useSession } = jest.requireActual('@/services/account');
+const { signIn, signOut, signUp, startSession, useSession } = jest.requireActual('@/services/account');
 const { disconnect } = jest.requireActual('@/services/account/session');
 const { dataset, perform } = jest.requireActual('@/services/store');
 const { syncNow } = jest.requireActual('@/services/sync');
@@ -91,6 +99,13 @@ test('an answer to an earlier sign-in does not overwrite work that was saved sin
     authorization: `Bearer ${keychain.get('token')}`,
   });
   expect(body.changes.map(({ entityId }) => entityId)).toContain(id);
+});
+
+test('a device whose time zone the server does not know can still sign up', async () => {
+  const zone = jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions');
+  zone.mockReturnValueOnce({ timeZone: 'Etc/Unknown' });
+  await signUp(signUpForm(), server.url).finally(() => zone.mockRestore());
+  expect(useSession.getState().account.user.timeZone).toBe('UTC');
 });
 
 test.each(['{"user', '7', '{}', '{"user":{}}', '{"user":{"id":7}}'])(
