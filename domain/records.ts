@@ -122,6 +122,8 @@ export const schemas = {
     bodyKey: mediaKey().required('required'),
     logoKey: mediaKey(),
     signedAt: instant().required('required'),
+    /** Of the inspection's own fields, as `digest` is of a finding's. */
+    detailsDigest: string().max(64, 'invalid'),
     findings: array(
       object({
         id: uuid().required('required'),
@@ -208,12 +210,9 @@ export type RiskLevel = Records['riskLevel'];
 export type FindingTemplate = Records['findingTemplate'];
 export type Signature = Records['signature'];
 export type Seal = Records['seal'];
-export type ClientDocument = Records['document'];
 export type Device = Records['device'];
-export type Qualification = Records['qualification'];
 export type Plan = Records['plan'];
 export type Marker = Plan['markers'][number];
-export type Company = Records['company'];
 
 export const isEntity = (name: string): name is Entity => Object.hasOwn(schemas, name);
 export const keyOf = (entity: Entity, id: string): string => `${entity}/${id}`;

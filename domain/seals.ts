@@ -2,7 +2,7 @@ import type { Dataset } from './dataset';
 import { RuleError } from './errors';
 import { photosOf, TRACKED } from './findings';
 import { byStamp } from './order';
-import type { Finding, Seal, Signature } from './records';
+import type { Finding, Inspection, Seal, Signature } from './records';
 import { contentFingerprint, contentOf, fingerprintOf, type Report } from './report';
 
 /** Newest first. There are several only when two devices locked the report while apart. */
@@ -41,16 +41,14 @@ export const draftReport = (data: Dataset, inspectionId: string): Report => ({
   fingerprint: null,
 });
 
+const digestOf = (values: unknown[]): string => fingerprintOf(JSON.stringify(values)).slice(0, 12);
+
 /** Of the finding as stored: follow-ups are expected after signing, edits are not. */
 export const findingDigest = (finding: Finding): string =>
-  fingerprintOf(
-    JSON.stringify([
-      finding.description,
-      finding.location,
-      finding.action,
-      TRACKED.map((field) => finding[field]),
-    ]),
-  ).slice(0, 12);
+  digestOf([finding.description, finding.location, finding.action, TRACKED.map((field) => finding[field])]);
+
+export const detailsDigest = ({ title, date, location, inspector }: Inspection): string =>
+  digestOf([title, date, location, inspector]);
 
 /** The findings that a teammate added or edited without knowing of the current seal. */
 export function lateFindings(data: Dataset, inspectionId: string): Map<string, 'added' | 'edited'> {
@@ -69,6 +67,14 @@ export function lateFindings(data: Dataset, inspectionId: string): Map<string, '
     }
   }
   return late;
+}
+
+/** Whether the inspection's findings or own details have changed since its current seal. */
+export function hasLateWork(data: Dataset, inspectionId: string): boolean {
+  const sealed = sealsOf(data, inspectionId)[0]?.detailsDigest;
+  const inspection = data.get('inspection', inspectionId);
+  if (sealed && inspection && sealed !== detailsDigest(inspection)) return true;
+  return lateFindings(data, inspectionId).size > 0;
 }
 
 /** Refuses a change that would void signatures on drafts, so that the user can be asked first. */

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { lateFindings, sealsOf } from '@/domain/seals';
+import { hasLateWork, sealsOf } from '@/domain/seals';
 import { useDataset } from '@/hooks/useDataset';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -23,7 +23,7 @@ export function SealNotices({ inspectionId }: { inspectionId: string }): ReactEl
         title={t('status.signed')}
         message={t('inspection.signedOn', { time: format.instant(seal.signedAt) })}
       />
-      {lateFindings(data, inspectionId).size > 0 && <Notice tone="upcoming" message={t('inspection.late')} />}
+      {hasLateWork(data, inspectionId) && <Notice tone="upcoming" message={t('inspection.late')} />}
       {older.map(({ id, signedAt }) => (
         <Notice key={id} message={t('inspection.olderSeal', { time: format.instant(signedAt) })}>
           <Button

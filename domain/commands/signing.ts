@@ -3,7 +3,7 @@ import { RuleError } from '../errors';
 import { photosOf } from '../findings';
 import type { Signature } from '../records';
 import { contentFingerprint, contentOf, fingerprintOf, mediaKeyFor, type SealBody } from '../report';
-import { draftReport, findingDigest, guardDraft, signaturesOf } from '../seals';
+import { detailsDigest, draftReport, findingDigest, guardDraft, signaturesOf } from '../seals';
 import { hasInk } from '../signatureShape';
 import { erase, insert, type Command } from './edits';
 
@@ -62,13 +62,15 @@ export const lockReport =
     const text = JSON.stringify({ format: 1, content, signatures, sealedAt: context.now } satisfies SealBody);
     const fingerprint = fingerprintOf(text);
     const findings = data.where('finding', 'inspectionId', inspectionId);
+    const inspection = data.require('inspection', inspectionId);
     const seal = {
       inspectionId,
-      clientId: data.require('inspection', inspectionId).clientId,
+      clientId: inspection.clientId,
       fingerprint,
       bodyKey: mediaKeyFor(fingerprint),
       logoKey: content.company.logo?.key,
       signedAt: context.now,
+      detailsDigest: detailsDigest(inspection),
       findings: findings.map((finding) => ({ id: finding.id, digest: findingDigest(finding) })),
       photoIds: findings.flatMap((finding) => photosOf(data, finding).map((photo) => photo.id)),
     };

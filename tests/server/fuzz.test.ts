@@ -127,6 +127,7 @@ function everyRecord() {
       inspectionId,
       fingerprint,
       bodyKey: 'c',
+      detailsDigest: 'd',
       signedAt: NOW,
       findings: [{ id: findingId, digest: 'd' }],
       photoIds: [photoId],

@@ -2,10 +2,11 @@ import { seal, syncInTurn, twoDevices } from './support/scenes';
 import { randomUUID } from 'node:crypto';
 import { deleteClient } from '@/domain/commands/clients';
 import { addPhotos, deleteFinding, followUp, moveFinding, saveFinding } from '@/domain/commands/findings';
+import { saveInspection } from '@/domain/commands/inspections';
 import { save } from '@/domain/commands/records';
 import { deleteRiskLevel } from '@/domain/commands/riskLevels';
 import { findingsOf, photosOf, riskLevelsOf } from '@/domain/findings';
-import { isSigned, lateFindings, sealsOf } from '@/domain/seals';
+import { hasLateWork, isSigned, lateFindings, sealsOf } from '@/domain/seals';
 import { RETURNED } from '@/services/sync/incoming';
 import { DAY, MINUTE, startTestServer, type TestServer } from '../server/support';
 import { pullAll, pushAll, upsert } from '../support/push';
@@ -121,6 +122,15 @@ test('late work is flagged and leaves the seal alone; a late delete of a sealed 
     [finding]: 'edited',
     [added]: 'added',
   });
+});
+
+test('a late edit of the inspection’s own details is flagged too', async () => {
+  const { a, b, client, inspection } = await twoDevices(server);
+  await seal(a, inspection);
+  expect(hasLateWork(a.data, inspection)).toBe(false);
+  await b.perform(saveInspection(client, inspection, { date: '2027-01-05' }));
+  await syncInTurn(b, a);
+  expect(hasLateWork(a.data, inspection)).toBe(true);
 });
 
 test('two devices that lock a report apart both keep their seal, and can print the other’s offline', async () => {
