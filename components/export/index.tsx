@@ -1,22 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Spinner } from '@/components/ui/Spinner';
+import { useImported } from '@/hooks/useImported';
 
 type Screens = typeof import('./screens');
 
-let loaded: Screens | undefined;
+const loadScreens = (): Promise<Screens> => import('./screens');
 
-/**
- * What several routes import is bundled with the first screen, so the templates are imported on demand.
- * `lazy` would do, but React holds back what it reveals for 300 ms.
- */
+/** The report templates are imported on demand. */
 function onDemand(name: keyof Screens): () => ReactElement | null {
   return function OnDemand() {
-    const [screens, setScreens] = useState(loaded);
-    const [failure, setFailure] = useState<unknown>();
-    useEffect(() => {
-      import('./screens').then((module) => setScreens((loaded = module)), setFailure);
-    }, []);
+    const { module: screens, failure } = useImported(loadScreens);
     const focused = useIsFocused();
     const [opened, setOpened] = useState(false);
     if (focused && !opened) setOpened(true);

@@ -1,1 +1,1 @@
-export { PlanWizard as default } from '@/components/plans/PlanWizard';
+export { PlanScreen as default } from '@/components/plans';
