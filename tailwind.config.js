@@ -32,6 +32,8 @@ const typeScale = {
 const page = {
   html: { '--start': 'left', '--ring': colors.brand.DEFAULT, WebkitFontSmoothing: 'antialiased' },
   'html[dir=rtl]': { '--start': 'right' },
+  // Korean has spaces between its words, yet browsers break it after any syllable.
+  'html:lang(ko)': { wordBreak: 'keep-all' },
   '[role=banner]': { '--ring': colors.card },
   'input::placeholder, textarea::placeholder': { color: colors.ink.muted },
   ':focus-visible': { outline: '2px solid var(--ring)', outlineOffset: '2px' },

@@ -28,7 +28,7 @@ export function CountButtons({ counts, chosen, onPress }: Props): ReactElement {
             aria-label={t('panel.figure', { label, value: count })}
             aria-pressed={status === chosen}
             onPress={() => onPress(status)}
-            className={`ring-inside relative flex-1 items-center px-0.5 py-1.5 active:bg-brand-edge ${status === chosen ? 'bg-brand-tint' : 'hover:bg-page'}`}
+            className={`ring-inside relative shrink grow items-center web:min-w-min web:basis-0 px-0.5 py-1.5 active:bg-brand-edge ${status === chosen ? 'bg-brand-tint' : 'hover:bg-page'}`}
           >
             <Words
               className="type-subheading"

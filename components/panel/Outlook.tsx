@@ -101,7 +101,7 @@ function Risks({ risks, chosen, choose }: { risks: Figures['risks']; chosen?: st
         onPress={() => choose(id === chosen ? {} : { status: 'open', risk: id })}
         className={`ring-inside min-h-11 flex-row items-center gap-3 rounded-lg px-2 hover:bg-brand-tint active:bg-brand-edge ${id === chosen ? 'bg-brand-tint' : ''}`}
       >
-        <Text className="w-1/4 font-medium">{label}</Text>
+        <Text className="w-1/4 min-w-24 font-medium">{label}</Text>
         <View className="h-3 flex-1 flex-row overflow-hidden rounded-full bg-neutral-fill">
           <View
             className="rounded-full"

@@ -12,7 +12,7 @@ interface Props {
   label?: string;
   /** Before the text: an icon tile or a thumbnail. */
   leading?: ReactNode;
-  /** After the text: pills. */
+  /** After the text, or below it where there is no room: pills. */
   trailing?: ReactNode;
   /** Buttons, kept outside the row's own target. */
   actions?: ReactNode;
@@ -30,14 +30,16 @@ export function ListRow(props: Props): ReactElement {
   const content = (
     <>
       {leading}
-      <View className="flex-1 gap-0.5">
-        <Text variant="strong" numberOfLines={2}>
-          {title}
-        </Text>
-        {!!subtitle && <Text variant="soft">{subtitle}</Text>}
-        {children}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="shrink grow basis-32 gap-0.5">
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          {!!subtitle && <Text variant="soft">{subtitle}</Text>}
+          {children}
+        </View>
+        {trailing}
       </View>
-      {trailing}
     </>
   );
   return (

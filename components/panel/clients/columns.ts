@@ -3,16 +3,15 @@ import type { ClientSummary } from '@/domain/panel/summary';
 import type { OpenClient } from '../lists';
 import type { RowTexts } from './useRowTexts';
 
-const COUNT = 'w-[70px] 2xl:w-[11%]';
-
+/** Each takes the longest word of its head in any language, and the risk column that of a new team's levels. */
 export const columnWidths: Record<Column, string> = {
   name: 'flex-1',
-  overdue: COUNT,
-  upcoming: COUNT,
-  open: COUNT,
-  risk: 'w-[88px] 2xl:w-[12%]',
+  overdue: 'w-[88px] 2xl:w-[11%]',
+  upcoming: 'w-[72px] 2xl:w-[11%]',
+  open: 'w-[68px] 2xl:w-[11%]',
+  risk: 'w-[94px] 2xl:w-[12%]',
   nextDue: 'w-[72px] 2xl:w-[11%]',
-  lastInspection: 'w-[88px] 2xl:w-[13%]',
+  lastInspection: 'w-[80px] 2xl:w-[13%]',
 };
 
 export const DATE_COLUMNS = ['nextDue', 'lastInspection'] as const;

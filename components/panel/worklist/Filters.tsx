@@ -4,12 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chips';
 import { SelectControl } from '@/components/ui/controls/SelectControl';
+import { roughWidth } from '@/components/ui/roughWidth';
 import { riskLevelsOf } from '@/domain/findings';
 import { peopleOf, personKey, STATUSES } from '@/domain/panel/worklist';
 import { ITEM_KINDS } from '@/domain/status';
 import { useDataset } from '@/hooks/useDataset';
 import { useFormat } from '@/hooks/useFormat';
 import type { ListProps } from '../lists';
+
+/** A select's padding, border and arrow. */
+const AROUND_TEXT = 54;
 
 /** Narrows the worklist by status, kind, risk and responsible person, and shows the week that a bar chose. */
 export function Filters({ summaries, state, change }: Omit<ListProps, 'openClient'>): ReactElement {
@@ -50,7 +54,11 @@ export function Filters({ summaries, state, change }: Omit<ListProps, 'openClien
   return (
     <View className="flex-row flex-wrap gap-2 pb-3 lg:px-3">
       {filters.map(({ field, label, any, options }) => (
-        <View key={field} className="shrink grow basis-[40%] sm:basis-[20%]">
+        <View
+          key={field}
+          className="shrink grow basis-[40%] sm:basis-[20%]"
+          style={{ minWidth: roughWidth(any, 16) + AROUND_TEXT }}
+        >
           <SelectControl<string>
             label={label}
             value={state[field] ?? ''}
