@@ -2,7 +2,7 @@ import type { Dataset } from '@/domain/dataset';
 import { personOf } from '@/domain/panel/worklist';
 import type { Expiring } from '@/domain/reminders/job';
 import type { Item } from '@/domain/status';
-import { printable } from './text';
+import { hasRightToLeft, printable } from './text';
 
 export type ItemFacts = Record<'title' | 'client' | 'risk' | 'responsible' | 'location' | 'action', string>;
 
@@ -10,7 +10,10 @@ export type ItemFacts = Record<'title' | 'client' | 'risk' | 'responsible' | 'lo
 export function expiringTitle({ kind, record }: Expiring): string {
   if (kind === 'document') return record.title;
   if (kind === 'qualification') return `${record.title} (${record.staffName})`;
-  return record.serial.trim() ? `${record.name} (${record.serial})` : record.name;
+  if (!record.serial.trim()) return record.name;
+  // After Arabic or Hebrew, the parts of a serial number would swap places without these marks.
+  const mark = hasRightToLeft(record.name) ? '\u200E' : '';
+  return `${record.name} (${mark}${record.serial}${mark})`;
 }
 
 /** What calendars and spreadsheets say about an item. A fact that it lacks is empty. */

@@ -3,6 +3,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
+import { joinFacts } from '@/components/ui/joinFacts';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
@@ -44,7 +45,7 @@ export function Removed(): ReactElement {
               key={id}
               first={index === 0}
               title={title || t('common.untitled')}
-              subtitle={[clientName(clientId), format.day(date)].filter(Boolean).join(' · ')}
+              subtitle={joinFacts(clientName(clientId), format.day(date))}
               actions={
                 <Button
                   label={t('inspection.export')}

@@ -79,7 +79,7 @@ function MoreSettings(): ReactElement {
       />
       <ListRow
         title={t('signOut.title')}
-        leading={<IconTile icon={LogOut} tone="neutral" />}
+        leading={<IconTile icon={LogOut} tone="neutral" mirror />}
         onPress={() => setLeaving(true)}
       />
       {leaving && <SignOutDialog onClose={() => setLeaving(false)} />}

@@ -10,6 +10,7 @@ import { ReminderWarning } from '@/components/reminders/ReminderWarning';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Empty } from '@/components/ui/Empty';
+import { joinFacts } from '@/components/ui/joinFacts';
 import { Page } from '@/components/ui/Page';
 import { Tabs } from '@/components/ui/Tabs';
 import { FILE_KINDS, fileEntries } from '@/domain/clientFile';
@@ -60,7 +61,7 @@ export function ClientFile(): ReactElement {
   return (
     <Page
       title={client.name}
-      subtitle={[client.contactEmail, client.note.replace(/\s*\n\s*/g, ', ')].filter(Boolean).join(' · ')}
+      subtitle={joinFacts(client.contactEmail, client.note.replace(/\s*\n\s*/g, ', '))}
       icon={kindIcons.client}
       back={`/?client=${id}`}
       actions={actions}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Thumbnail } from '@/components/photos/Thumbnail';
 import { IconTile } from '@/components/ui/Icon';
+import { joinFacts } from '@/components/ui/joinFacts';
 import { ListRow } from '@/components/ui/ListRow';
 import { StatusPill } from '@/components/ui/Pill';
 import type { FileEntry } from '@/domain/clientFile';
@@ -79,7 +80,7 @@ export function FileRow({ entry, first }: { entry: FileEntry; first: boolean }):
   return (
     <ListRow
       title={title}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={joinFacts(...facts)}
       leading={picture ?? (!phone && <IconTile icon={kindIcons[entry.kind]} />)}
       trailing={!phone && badge}
       first={first}

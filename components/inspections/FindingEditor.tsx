@@ -15,6 +15,7 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { confirm } from '@/components/ui/confirm';
 import { goBack } from '@/components/ui/goBack';
+import { joinFacts } from '@/components/ui/joinFacts';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { Columns } from '@/components/ui/Section';
@@ -106,7 +107,7 @@ function Editor({ id, inspection }: { id: string; inspection: Inspection }): Rea
   return (
     <Page
       title={t('finding.numbered', { number: numberOf(data, inspection.id, id) })}
-      subtitle={place.filter(Boolean).join(' · ')}
+      subtitle={joinFacts(...place)}
       icon={ClipboardPen}
       back={home}
       actions={

@@ -9,6 +9,7 @@ import { Thumbnail } from '@/components/photos/Thumbnail';
 import { UploadState } from '@/components/photos/UploadState';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { joinFacts } from '@/components/ui/joinFacts';
 import { RiskPill, StatusPill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/components/ui/useAction';
@@ -67,7 +68,7 @@ export const FindingRow = memo(function FindingRow(props: Props): ReactElement {
             </View>
             {!!(who || due) && (
               <Text variant="caption" numberOfLines={1}>
-                {[due && format.day(due), who].filter(Boolean).join(' · ')}
+                {joinFacts(due && format.day(due), who)}
               </Text>
             )}
           </View>

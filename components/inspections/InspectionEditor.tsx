@@ -14,6 +14,7 @@ import { NotFound } from '@/components/navigation/NotFound';
 import { Button, IconButton } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
 import { goBack } from '@/components/ui/goBack';
+import { joinFacts } from '@/components/ui/joinFacts';
 import { Page } from '@/components/ui/Page';
 import { useAction } from '@/components/ui/useAction';
 import { saveFinding, type FindingFields } from '@/domain/commands/findings';
@@ -128,7 +129,7 @@ function Editor({ id, client }: { id: string; client: Client }): ReactElement {
   return (
     <Page
       title={form.values.title.trim() || t(inspection ? 'kind.inspection' : 'inspection.new')}
-      subtitle={`${t(signed ? 'status.signed' : 'status.draft')} · ${client.name}`}
+      subtitle={joinFacts(t(signed ? 'status.signed' : 'status.draft'), client.name)}
       icon={ClipboardList}
       back={home}
       actions={actions}

@@ -6,6 +6,7 @@ import { FlatList, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { CountPill } from '@/components/ui/Chips';
 import { Empty } from '@/components/ui/Empty';
+import { joinFacts } from '@/components/ui/joinFacts';
 import { ListRow } from '@/components/ui/ListRow';
 import { RiskPill } from '@/components/ui/Pill';
 import { SearchBox } from '@/components/ui/SearchBox';
@@ -22,7 +23,7 @@ const Row = memo(function Row(props: Props & { template: FindingTemplate; level?
   const { template, level, onPress } = props;
   const { t } = useTranslation();
   const uses = template.useCount > 0 && t('library.uses', { count: template.useCount });
-  const facts = [uses, template.tags.join(', ')].filter(Boolean).join(' · ');
+  const facts = joinFacts(uses, template.tags.join(', '));
   return (
     <ListRow title={template.text} onPress={() => onPress(template)}>
       {(level || !!facts) && (

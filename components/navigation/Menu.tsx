@@ -20,10 +20,11 @@ interface RowProps {
   icon: LucideIcon;
   role?: 'link' | 'button';
   active?: boolean;
+  mirror?: boolean;
   onPress: () => void;
 }
 
-function Row({ label, icon, role = 'link', active, onPress }: RowProps): ReactElement {
+function Row({ label, icon, role = 'link', active, mirror, onPress }: RowProps): ReactElement {
   return (
     <Pressable
       role={role}
@@ -32,7 +33,7 @@ function Row({ label, icon, role = 'link', active, onPress }: RowProps): ReactEl
       className={`ring-inside min-h-12 flex-row items-center gap-3 overflow-hidden rounded-lg pe-3 active:bg-brand-edge ${active ? 'bg-brand-tint' : 'hover:bg-page'}`}
     >
       <View className={`w-1 self-stretch ${active ? 'bg-brand' : ''}`} />
-      <Icon icon={icon} size={20} color={active ? colors.brand.DEFAULT : colors.ink.soft} />
+      <Icon icon={icon} size={20} color={active ? colors.brand.DEFAULT : colors.ink.soft} mirror={mirror} />
       <Text className={`flex-1 py-2 ${active ? 'font-semibold text-brand' : 'font-medium text-ink-soft'}`}>
         {label}
       </Text>
@@ -83,7 +84,13 @@ export function Menu({ navigation }: Pick<DrawerContentComponentProps, 'navigati
             ))}
           </ScrollView>
           <View className="border-t border-hairline p-3" style={{ marginBottom: insets.bottom }}>
-            <Row role="button" label={t('signOut.title')} icon={LogOut} onPress={() => setLeaving(true)} />
+            <Row
+              role="button"
+              label={t('signOut.title')}
+              icon={LogOut}
+              mirror
+              onPress={() => setLeaving(true)}
+            />
           </View>
           {leaving && <SignOutDialog onClose={() => setLeaving(false)} />}
         </View>

@@ -37,10 +37,12 @@ export function IconTile({
   icon,
   tone,
   large,
+  mirror,
 }: {
   icon: LucideIcon;
   tone?: Tone;
   large?: boolean;
+  mirror?: boolean;
 }): ReactElement {
   const { text, fill, border } = tone ? tones[tone] : brand;
   return (
@@ -48,7 +50,7 @@ export function IconTile({
       className={`items-center justify-center border ${large ? 'h-12 w-12 rounded-xl' : 'h-10 w-10 rounded-lg'}`}
       style={{ backgroundColor: fill, borderColor: border }}
     >
-      <Icon icon={icon} size={large ? 22 : 18} color={text} />
+      <Icon icon={icon} size={large ? 22 : 18} color={text} mirror={mirror} />
     </View>
   );
 }

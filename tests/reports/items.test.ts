@@ -63,6 +63,7 @@ describe('a calendar file', () => {
         finding({ description: '', deadline: '2027-12-31' }),
         finding({ description: 'No date', deadline: null }),
         entry('device', { name: 'Hoist', serial: 'H-7', lastReview: '2027-01-31', cycleMonths: 13 }),
+        entry('device', { name: 'رافعة', serial: '12-345', lastReview: '2027-01-31', cycleMonths: 14 }),
         entry('qualification', { title: 'First aid', staffName: 'Ada', expiresOn: '2027-02-01' }),
       ),
       NOW,
@@ -70,6 +71,7 @@ describe('a calendar file', () => {
     expect(eventsOf(ics).map(({ summary }) => summary)).toEqual([
       'Finding',
       'Hoist (H-7)',
+      'رافعة (\u200E12-345\u200E)',
       'First aid (Ada)',
     ]);
     expect(ics).toContain('DTSTART;VALUE=DATE:20271231\r\nDTEND;VALUE=DATE:20280101');

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { joinFacts } from '@/components/ui/joinFacts';
 import { Text } from '@/components/ui/Text';
 import { followUpsOf } from '@/domain/findings';
 import type { FollowUp } from '@/domain/records';
@@ -41,7 +42,7 @@ export function FollowUpHistory({ findingId }: { findingId: string }): ReactElem
             </Text>
           ))}
           {!!one.note && <Text>{one.note}</Text>}
-          <Text variant="caption">{[format.instant(one.updatedAt), one.by].filter(Boolean).join(' · ')}</Text>
+          <Text variant="caption">{joinFacts(format.instant(one.updatedAt), one.by)}</Text>
         </View>
       ))}
     </View>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { editorHref } from '@/components/clients/kinds';
 import { Button } from '@/components/ui/Button';
+import { joinFacts } from '@/components/ui/joinFacts';
 import { Text } from '@/components/ui/Text';
 import type { Item } from '@/domain/status';
 import { useDataset } from '@/hooks/useDataset';
@@ -63,7 +64,7 @@ export function ItemDetails({ item, compact, openClient }: Props): ReactElement 
         {kind === 'device' && <Fact label={t('fields.lastReview')} value={format.day(record.lastReview)} />}
         <Fact
           label={t('kind.inspection')}
-          value={inspection && [inspection.title, format.day(inspection.date)].filter(Boolean).join(' · ')}
+          value={inspection && joinFacts(inspection.title, format.day(inspection.date))}
         />
         {kind === 'finding' && <Fact label={t('fields.location')} value={record.location} />}
         {kind === 'finding' && <Fact label={t('fields.action')} value={record.action} />}

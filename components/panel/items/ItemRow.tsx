@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { kindIcons } from '@/components/clients/kinds';
 import { Thumbnail } from '@/components/photos/Thumbnail';
 import { Icon } from '@/components/ui/Icon';
+import { joinFacts } from '@/components/ui/joinFacts';
 import { Box, Press, Words } from '@/components/ui/plain';
 import { Text } from '@/components/ui/Text';
 import { photosOf, printKeyOf } from '@/domain/findings';
@@ -82,7 +83,7 @@ export const ItemRow = memo(function ItemRow({
             <Text variant="strong" numberOfLines={open ? undefined : 3}>
               {titleOf(item) || t('common.untitled')}
             </Text>
-            <Words className="type-caption">{facts.filter(Boolean).join(' · ')}</Words>
+            <Words className="type-caption">{joinFacts(...facts)}</Words>
             {!wide && pills}
           </Box>
           {wide && pills}
