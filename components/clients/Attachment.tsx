@@ -54,7 +54,7 @@ export function Attachment({ file, onChange }: Props): ReactElement {
     <Field label={t('clients.attachment')}>
       {file ? (
         <View className="flex-row flex-wrap items-center justify-end gap-2 rounded-lg border border-hairline bg-page p-2">
-          <View className="shrink grow basis-40 flex-row items-center gap-3">
+          <View className="grow basis-40 flex-row items-center gap-3">
             <IconTile icon={Paperclip} />
             <Text variant="strong" numberOfLines={2} className="flex-1">
               {name}

@@ -45,7 +45,7 @@ export function RiskLevels(): ReactElement {
         aria-label={level.label}
         className={`flex-row flex-wrap items-center justify-end border-hairline py-2 pe-2 ps-4 ${index > 0 ? 'border-t' : ''}`}
       >
-        <View className="shrink grow basis-36 flex-row items-center gap-3 py-1">
+        <View className="grow basis-36 flex-row items-center gap-3 py-1">
           <View
             className="h-10 w-10 rounded-lg border border-black/10"
             style={{ backgroundColor: level.color }}

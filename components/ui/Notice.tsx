@@ -35,7 +35,7 @@ export function Notice({ message, title, tone = 'open', icon, children }: Props)
       className="flex-row flex-wrap items-center gap-3 rounded-xl border px-4 py-3"
       style={{ backgroundColor: fill, borderColor: border }}
     >
-      <View className="shrink grow basis-56 flex-row gap-3">
+      <View className="grow basis-56 flex-row gap-3">
         <Icon icon={icon ?? icons[tone]} size={20} color={text} />
         <View className="flex-1 gap-0.5">
           {!!title && (

@@ -27,7 +27,7 @@ function Header({ title, subtitle, icon, back, actions }: HeaderProps): ReactEle
   const { phone } = useWidth();
   return (
     <View className="flex-row flex-wrap items-center gap-3">
-      <View className="shrink grow basis-44 flex-row items-center gap-3">
+      <View className="grow basis-44 flex-row items-center gap-3">
         {back && (
           <IconButton
             label={t('common.back')}

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { colors } from '@/config/theme';
 import { useWidth } from '@/hooks/useWidth';
@@ -48,28 +48,25 @@ export function Steps({ steps, current }: Props): ReactElement {
           </>
         );
         return (
-          <View
-            key={label}
-            role="listitem"
-            aria-current={active ? 'step' : undefined}
-            className={`shrink flex-row items-center ${index > 0 ? 'grow' : ''}`}
-          >
+          <Fragment key={label}>
             {index > 0 && (
               <View className={`mx-1 h-0.5 min-w-2 grow ${index <= current ? 'bg-brand' : 'bg-hairline'}`} />
             )}
-            {onPress && !active ? (
-              <Pressable
-                role="button"
-                aria-label={name}
-                onPress={onPress}
-                className={`${STEP} hover:bg-brand-tint active:bg-brand-edge`}
-              >
-                {content}
-              </Pressable>
-            ) : (
-              <View className={STEP}>{content}</View>
-            )}
-          </View>
+            <View role="listitem" aria-current={active ? 'step' : undefined} className="shrink flex-row">
+              {onPress && !active ? (
+                <Pressable
+                  role="button"
+                  aria-label={name}
+                  onPress={onPress}
+                  className={`${STEP} hover:bg-brand-tint active:bg-brand-edge`}
+                >
+                  {content}
+                </Pressable>
+              ) : (
+                <View className={STEP}>{content}</View>
+              )}
+            </View>
+          </Fragment>
         );
       })}
     </View>

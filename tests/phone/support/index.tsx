@@ -10,6 +10,7 @@ import type { TestAccount, TestServer } from '@/tests/server/support';
 import { device, resetDevice } from './device';
 import { closePrinter } from './native/output';
 import { PASSWORD, readPdf, seedInspection, startTestServer } from './office';
+import { webOnly } from './webOnly';
 
 export { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 export * from './device';
@@ -76,18 +77,12 @@ export async function openInspection(findings: object[] = [], step = '') {
   return { account, ...seeded };
 }
 
-/** A browser shows these, but a phone refuses them. */
-function stringsOutsideText(node: any): string[] {
-  if (typeof node === 'string') return [node];
-  return node.type === 'Text' ? [] : (node.children ?? []).flatMap(stringsOutsideText);
-}
-
 export const go = (href: Href) => act(() => router.push(href));
 
 /** Presses the control with this accessible name, once it is there and enabled. */
 export async function tap(name: string | RegExp, role = 'button') {
   const controls = await screen.findAllByRole(role, { name, disabled: false });
-  expect([screen.toJSON()].flat().flatMap(stringsOutsideText)).toEqual([]);
+  expect([screen.toJSON()].flat().flatMap(webOnly)).toEqual([]);
   // A dialog comes after the screen that it covers.
   fireEvent.press(controls.at(-1)!);
 }
