@@ -17,7 +17,10 @@ interface Props<Values extends FieldValues, Output> {
 
 const verbatim = { autoCapitalize: 'none', autoCorrect: false } as const;
 
-export const serverRule = { server: asksForServer ? requiredText() : string() };
+/** A release build may not use plain HTTP, and the system would report that only as no connection. */
+const address = requiredText().test('https', 'https', (typed) => __DEV__ || !/^\s*http:/i.test(typed));
+
+export const serverRule = { server: asksForServer ? address : string() };
 
 export function EmailField<Values extends FieldValues, Output>(props: Props<Values, Output>): ReactElement {
   const { t } = useTranslation();

@@ -132,6 +132,14 @@ test("the device's language is the default, and Arabic mirrors the app without a
   expect(direction()).toBe('rtl');
 });
 
+test('a release build refuses a plain-HTTP address beside the field', async () => {
+  await launch('/sign-in');
+  await fill('Server address', ' HTTP://192.168.1.20:8080');
+  const release = jest.replaceProperty(globalThis, '__DEV__', false);
+  await tap('Sign in');
+  await screen.findByText(en.errors.https).finally(() => release.restore());
+});
+
 test('plural rules come from the polyfill, for every language', () => {
   expect(Intl.PluralRules).toHaveProperty('polyfilled', true);
   const codes = Object.keys(languages);
