@@ -20,14 +20,7 @@ const phone = (platform) => ({
   setupFiles: ['<rootDir>/tests/phone/support/setup.ts'],
   transform: {
     '\\.(ttf|woff2)$': '<rootDir>/tests/phone/support/assetPath.js',
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      {
-        caller: { name: 'metro', bundler: 'metro', platform },
-        // Metro sees to both for Hermes, whose Babel profile React Native's own mocks cannot run under.
-        plugins: ['dynamic-import-node', '@babel/plugin-transform-class-static-block'],
-      },
-    ],
+    '\\.[jt]sx?$': ['<rootDir>/tests/phone/support/transform.js', { platform }],
   },
   transformIgnorePatterns: [`/node_modules/(?!${compiled.join('|')})`],
   moduleNameMapper: {
