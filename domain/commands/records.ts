@@ -38,8 +38,15 @@ export const saveWithFile =
     ];
   };
 
-const eraseFiles = (data: Dataset, ownerId: string): Edit[] =>
-  data.where('photo', 'ownerId', ownerId).map((photo) => erase('photo', photo));
+/** The file that a document or plan names, and any that lost a conflict and still name their owner. */
+function eraseFiles(data: Dataset, ownerId: string): Edit[] {
+  const named = data.get(
+    'photo',
+    data.get('plan', ownerId)?.photoId ?? data.get('document', ownerId)?.fileId,
+  );
+  const files = new Set([...(named ? [named] : []), ...data.where('photo', 'ownerId', ownerId)]);
+  return [...files].map((photo) => erase('photo', photo));
+}
 
 export const remove =
   (entity: Exclude<Plain, 'client'>, id: string): Command =>

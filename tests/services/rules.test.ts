@@ -1,6 +1,7 @@
 import { deviceAlone, recordFinding, seal, sign } from './support/scenes';
 import { randomUUID } from 'node:crypto';
 import { limits } from '@/config/limits';
+import { deleteClient } from '@/domain/commands/clients';
 import * as findings from '@/domain/commands/findings';
 import { deleteInspection, saveInspection } from '@/domain/commands/inspections';
 import { save } from '@/domain/commands/records';
@@ -20,6 +21,19 @@ const refusal = (work: Promise<unknown>) =>
     () => 'accepted',
     ({ code }) => code,
   );
+
+test('a deleted client takes along files that only their plan or document names', async () => {
+  const { device, client: clientId } = await scene();
+  const [photoId, fileId, updatedAt] = [randomUUID(), randomUUID(), '2027-01-01T00:00:00.000Z'];
+  await device.replica.write((batch) => {
+    batch.put('photo', { id: photoId, ownerType: 'plan', updatedAt });
+    batch.put('photo', { id: fileId, ownerType: 'document', updatedAt });
+  });
+  await device.perform(save('plan', randomUUID(), { clientId, title: 'Hall', photoId }));
+  await device.perform(save('document', randomUUID(), { clientId, title: 'Permit', fileId }));
+  await device.perform(deleteClient(clientId));
+  expect(device.data.all('photo')).toEqual([]);
+});
 
 test('locking takes one to four real signatures', async () => {
   const { device, inspection } = await scene();

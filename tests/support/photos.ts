@@ -66,7 +66,7 @@ export const sample = (name: string) =>
   process.env.SAMPLES_DIR ? readFileSync(join(process.env.SAMPLES_DIR, name)) : undefined;
 
 /** A pixel as the nearest primary colour, black or white. */
-export function colorName([red = 0, green = 0, blue = 0]: number[]) {
+function colorName([red = 0, green = 0, blue = 0]: number[]) {
   const names = ['black', 'blue', 'green', 'cyan', 'red', 'magenta', 'yellow', 'white'];
   return names[(red > 127 ? 4 : 0) + (green > 127 ? 2 : 0) + (blue > 127 ? 1 : 0)];
 }

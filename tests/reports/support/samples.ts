@@ -1,6 +1,6 @@
 import type { Report, ReportContent, ReportFinding } from '@/domain/report';
 
-export const HIGH = { label: 'High', color: '#DC2626' };
+const HIGH = { label: 'High', color: '#DC2626' };
 
 export const finding = (fields: Partial<ReportFinding> = {}): ReportFinding => ({
   description: 'Fire door wedged open',
