@@ -9,6 +9,7 @@ export function webOnly(node): string[] {
   // Yoga ignores the basis of a row's only flexible child if it both grows and shrinks, so the row never wraps.
   const stuck =
     classes(node).includes('flex-wrap') &&
+    children.length > 1 &&
     flexible.length === 1 &&
     ['grow', 'shrink', 'basis-'].every((name) => flexible[0].includes(name));
   return [...(stuck ? [`Never wraps: "${flexible[0]}"`] : []), ...children.flatMap(webOnly)];
