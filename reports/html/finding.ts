@@ -13,7 +13,7 @@ const BESIDE = { width: 330, height: 238 };
 /** More text than this is set at full width, above the photo. */
 const BESIDE_LENGTH = 700;
 
-export const findingName = ({ t, number }: ReportLocale, index: number): string =>
+const findingName = ({ t, number }: ReportLocale, index: number): string =>
   t('finding.numbered', { number: number(index + 1) });
 
 export const photoName = (locale: ReportLocale, finding: number, photo: number): string =>

@@ -10,10 +10,16 @@ export type StoredImage = StoredFile & Size & { remoteKey: string; printKey: str
 /** What both browsers and phones can decode. */
 const READABLE = ['jpg', 'png', 'heic', 'webp', 'avif', 'gif', 'bmp'];
 
+/** image-meta slices off the rest of a JPEG at every marker. With this, it gets a view instead of a copy. */
+const uncopied = (bytes: Uint8Array, start?: number, end?: number): Uint8Array => {
+  const view = bytes.subarray(start, end);
+  return Object.assign(view, { slice: (from?: number, to?: number) => uncopied(view, from, to) });
+};
+
 /** An image's type and size without decoding it, or undefined if the bytes are no image. */
 export function headerOf(bytes: Uint8Array): ImageMeta | undefined {
   try {
-    return imageMeta(bytes);
+    return imageMeta(uncopied(bytes));
   } catch {
     return undefined;
   }

@@ -17,8 +17,8 @@ export interface Manuscript {
 /** takumi-pdf keeps a header and a footer 20 px from the sheet's edge by itself. */
 const INSET = BAND_INSET - 20;
 
-/** As measured on reports of 50 to 2,000 findings. The most is what a phone's browser can be asked for at once. */
-const MEMORY = { perCharacter: 200, perPictureByte: 4, most: 500e6 };
+/** As measured on reports of 50 to 2,000 findings. The most is what WebAssembly hands out in one piece. */
+const MEMORY = { perCharacter: 200, perPictureByte: 4, most: 2e9 };
 
 function memoryFor({ body }: Setting, pictures: Pictures): number {
   const bytes = [...pictures.values()].reduce((sum, { length }) => sum + length, 0);
