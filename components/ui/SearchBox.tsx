@@ -28,7 +28,7 @@ export function SearchBox({ label, className = '', ...input }: Props): ReactElem
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className={`${INPUT_TEXT} ${inputBox({})} py-2.5 pe-11 ps-10`}
+        className={`${INPUT_TEXT} ${inputBox({})} py-2.5 ps-10 ${input.value ? 'pe-11' : 'pe-3'}`}
         {...input}
       />
       <View className="pointer-events-none absolute start-3">
