@@ -12,8 +12,8 @@ import { useDataset } from '@/hooks/useDataset';
 import { useFormat } from '@/hooks/useFormat';
 import type { ListProps } from '../lists';
 
-/** A select's padding, border and arrow. */
-const AROUND_TEXT = 54;
+/** A select's padding, border and arrow, and a little to spare. */
+const AROUND_TEXT = 60;
 
 /** Narrows the worklist by status, kind, risk and responsible person, and shows the week that a bar chose. */
 export function Filters({ summaries, state, change }: Omit<ListProps, 'openClient'>): ReactElement {
