@@ -31,7 +31,7 @@ export function ListRow(props: Props): ReactElement {
     <>
       {leading}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <View className="shrink grow basis-32 gap-0.5">
+        <View className="grow basis-32 gap-0.5">
           <Text variant="strong" numberOfLines={2}>
             {title}
           </Text>
