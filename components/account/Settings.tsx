@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { router } from 'expo-router';
 import Building from 'lucide-react-native/icons/building';
 import CreditCard from 'lucide-react-native/icons/credit-card';
@@ -9,26 +8,19 @@ import SettingsIcon from 'lucide-react-native/icons/settings';
 import UserIcon from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { attempt } from '@/components/ui/errors';
-import { FormSelect, FormText } from '@/components/ui/form';
 import { IconTile } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { StatusPill } from '@/components/ui/Pill';
 import { Columns, Section } from '@/components/ui/Section';
-import { toast } from '@/components/ui/toast';
-import { profileSchema } from '@/domain/accountRules';
-import { changedFields } from '@/domain/commands/edits';
+import { Select } from '@/components/ui/Select';
 import { saveCompany } from '@/domain/commands/records';
-import { text } from '@/domain/fields';
 import { COMPANY_ID } from '@/domain/records';
 import { useDataset } from '@/hooks/useDataset';
-import { useFormDraft } from '@/hooks/useFormDraft';
 import { usePlaces } from '@/hooks/usePlaces';
 import { useMailDelivered, useReadOnly, useUser } from '@/hooks/useSession';
 import { changeProfile } from '@/services/account';
@@ -36,12 +28,9 @@ import { perform } from '@/services/store';
 import { CompanyLogo } from './CompanyLogo';
 import { LanguageSelect } from './LanguageSelect';
 import { SavedSignature } from './SavedSignature';
+import { SettingText } from './SettingText';
 import { SignOutDialog } from './SignOutDialog';
 import { useSyncSummary } from './useSyncSummary';
-
-const resolver = yupResolver(
-  profileSchema.pick(['name', 'country', 'timeZone']).shape({ company: text().trim() }),
-);
 
 function MoreSettings(): ReactElement {
   const { t } = useTranslation();
@@ -87,6 +76,7 @@ function MoreSettings(): ReactElement {
   );
 }
 
+/** Every setting is stored as it is changed. */
 export function Settings(): ReactElement {
   const { t } = useTranslation();
   const user = useUser();
@@ -95,53 +85,33 @@ export function Settings(): ReactElement {
   const company = useDataset().get('company', COMPANY_ID);
   const { countries, timeZones } = usePlaces();
   const { name, country, timeZone } = user;
-  const saved = { name, country, timeZone, company: company?.name ?? '' };
-  const form = useForm({ resolver, values: saved, resetOptions: { keepDirtyValues: true } });
-  const clearDraft = useFormDraft('settings', form);
-  const { control, formState } = form;
-
-  const save = form.handleSubmit((values) =>
-    attempt(async () => {
-      const { company: companyName, ...profile } = changedFields(saved, values);
-      if (Object.keys(profile).length > 0) await changeProfile(profile);
-      if (companyName !== undefined) await perform(saveCompany({ name: companyName }));
-      await clearDraft();
-      form.reset(values, { keepDirtyValues: false });
-      toast(t('common.saved'));
-    }),
-  );
-
   const zones = [...new Set([...timeZones, 'UTC', timeZone])].map((value) => ({
     value,
     label: value.replaceAll('_', ' '),
   }));
   return (
-    <Page
-      title={t('menu.settings')}
-      subtitle={user.email}
-      icon={SettingsIcon}
-      footer={
-        formState.isDirty && (
-          <Button
-            label={t('common.save')}
-            className="grow md:grow-0"
-            busy={formState.isSubmitting}
-            onPress={save}
-          />
-        )
-      }
-    >
+    <Page title={t('menu.settings')} subtitle={user.email} icon={SettingsIcon}>
       {!mailDelivered && <Notice tone="upcoming" message={t('reminders.notDelivered')} />}
       <Section title={t('settings.profile')} icon={UserIcon}>
         <Columns>
-          <FormText control={control} name="name" label={t('fields.personName')} autoComplete="name" />
+          <SettingText
+            value={name}
+            save={(name) => changeProfile({ name })}
+            label={t('fields.personName')}
+            autoComplete="name"
+          />
           <LanguageSelect onChosen={(language) => changeProfile({ language })} />
         </Columns>
         <Columns>
-          <FormSelect control={control} name="country" label={t('settings.country')} options={countries} />
-          <FormSelect
-            control={control}
-            name="timeZone"
+          <Select
+            value={country}
+            onChange={(country) => attempt(() => changeProfile({ country }))}
+            label={t('settings.country')}
+            options={countries}
+          />
+          <Select
+            value={timeZone}
+            onChange={(timeZone) => attempt(() => changeProfile({ timeZone }))}
             label={t('settings.timeZone')}
             hint={user.role === 'owner' ? t('settings.timeZoneHint') : undefined}
             options={zones}
@@ -151,9 +121,9 @@ export function Settings(): ReactElement {
       </Section>
       <Section title={t('kind.company')} icon={Building}>
         <Columns>
-          <FormText
-            control={control}
-            name="company"
+          <SettingText
+            value={company?.name ?? ''}
+            save={(name) => perform(saveCompany({ name }))}
             label={t('kind.company')}
             hint={t('settings.companyHint')}
             autoComplete="organization"

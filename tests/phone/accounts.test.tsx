@@ -74,7 +74,6 @@ test('settings change offline, outlast a restart and reach the server later', as
   await fill('Name', 'Ida Inspector');
   await fill('Company', 'North Audit');
   await select('Time zone', 'Europe/Oslo');
-  await tap('Save');
   await screen.findByLabelText('Sync: Offline · 1 waiting');
   await tap('Draw signature');
   await draw(zigzag());
