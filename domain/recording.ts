@@ -3,6 +3,7 @@ import { defaultRiskLevelId, deleteFinding } from './commands/findings';
 import type { Dataset } from './dataset';
 import { findingsOf, photosOf } from './findings';
 import { byStamp } from './order';
+import { personKey } from './panel/worklist';
 
 /** The people most lately made responsible at a client, each once however the name was typed. */
 export function recentPeople(data: Dataset, clientId: string, most: number): string[] {
@@ -12,7 +13,7 @@ export function recentPeople(data: Dataset, clientId: string, most: number): str
   ];
   const latest = new Map<string, (typeof mentions)[number]>();
   for (const mention of mentions) {
-    const key = mention.responsible?.trim().toLowerCase();
+    const key = personKey(mention.responsible ?? '');
     if (!key) continue;
     const known = latest.get(key);
     if (!known || byStamp(known, mention) < 0) latest.set(key, mention);

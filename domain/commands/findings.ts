@@ -11,10 +11,10 @@ import type { StoredFile } from './records';
 
 export type FindingFields = Partial<Tracked & Pick<Finding, 'description' | 'location' | 'action'>>;
 
-/** A new finding starts at the middle level. */
+/** A new finding starts at the middle level, or the milder of two. */
 export function defaultRiskLevelId(data: Dataset): string | undefined {
   const levels = riskLevelsOf(data);
-  return levels[Math.floor(levels.length / 2)]?.id;
+  return levels[Math.floor((levels.length - 1) / 2)]?.id;
 }
 
 function newFinding(

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { defaultRiskLevelId } from '@/domain/commands/findings';
 import { Dataset } from '@/domain/dataset';
 import { svgPath } from '@/domain/fields';
 import { recentPeople } from '@/domain/recording';
@@ -32,7 +33,7 @@ test('a tap is a dot, and no signature', () => {
 
 test('people are offered newest first, once each, and only at their own client', () => {
   const mentions = [
-    ['finding', 'alpha', 'sam okafor'],
+    ['finding', 'alpha', 'sam  okáfor'],
     ['finding', 'alpha', 'Old Hand'],
     ['followUp', 'alpha', 'Marta'],
     ['finding', 'alpha', ' Sam Okafor '],
@@ -43,4 +44,14 @@ test('people are offered newest first, once each, and only at their own client',
     record: { id: String(index), clientId, responsible, updatedAt: `2027-01-0${index + 1}T00:00:00.000Z` },
   }));
   expect(recentPeople(Dataset.of(mentions), 'alpha', 2)).toEqual(['Sam Okafor', 'Marta']);
+  expect(recentPeople(Dataset.of(mentions), 'alpha', 9)).toEqual(['Sam Okafor', 'Marta', 'Old Hand']);
+});
+
+test.each([
+  [['Only'], 'Only'],
+  [['Minor', 'Major'], 'Minor'],
+  [['Low', 'Medium', 'High', 'Critical'], 'Medium'],
+])('among %j a finding starts at %s', (ids, expected) => {
+  const levels = ids.map((id, rank) => ({ entity: 'riskLevel', record: { id, rank } }));
+  expect(defaultRiskLevelId(Dataset.of(levels))).toBe(expected);
 });
