@@ -73,8 +73,10 @@ function kindSection(data: Dataset, locale: ReportLocale, kind: ItemKind, all: r
       paragraphs(item.due ? day(item.due) : '–'),
       markup`<div class="row">${toneChip(t(`status.${statusName(item)}`), toneOf(item))}</div>`,
     ]);
+  // Findings start high on the first page, which moving them whole would leave nearly blank.
+  const whole = kind !== 'finding' && rows.length <= SHORT_TABLE;
   return markup`
-    <section class="${rows.length <= SHORT_TABLE && 'keep'}">
+    <section class="${whole && 'keep'}">
       <h2>${kind === 'finding' ? t('report.openFindings') : t(`kinds.${kind}`)}</h2>
       ${rows.length > 0 ? table(columnsOf(locale, kind), rows) : markup`<p class="soft">${t('common.none')}</p>`}
     </section>`;
