@@ -1,2 +1,2 @@
 export { Workspace as default } from '@/components/navigation/Workspace';
-export { Crash as ErrorBoundary } from '@/components/navigation/Crash';
+export { ScreenCrash as ErrorBoundary } from '@/components/navigation/Crash';

@@ -10,17 +10,19 @@ interface Props {
   title: string;
   hint?: string;
   tone?: Tone;
+  /** 1 where it is all that the window shows. */
+  level?: 1;
   /** The next action, as buttons. */
   children?: ReactNode;
 }
 
 /** What stands in place of an empty list or a missing record. */
-export function Empty({ icon, title, hint, tone, children }: Props): ReactElement {
+export function Empty({ icon, title, hint, tone, level, children }: Props): ReactElement {
   return (
     <View className="items-center gap-4 px-6 py-10">
       <IconTile icon={icon} tone={tone} large />
       <View className="w-full max-w-md gap-1">
-        <Text variant="subheading" className="text-center">
+        <Text variant="subheading" level={level} className="text-center">
           {title}
         </Text>
         {!!hint && (
