@@ -19,7 +19,14 @@ export const tones = {
 
 export type Tone = keyof typeof tones;
 
-export const widths = { tablet: 768, desktop: 1024, wide: 1440, page: 1200, drawer: 256 } as const;
+export const widths = {
+  phone: 375,
+  tablet: 768,
+  desktop: 1024,
+  wide: 1440,
+  page: 1200,
+  drawer: 256,
+} as const;
 
 /** The colours of a new team's risk levels. */
 export const riskColors = { low: '#15803D', medium: '#F59E0B', high: '#DC2626' } as const;

@@ -3,6 +3,8 @@ import { Dimensions } from 'react-native';
 import { widths } from '@/config/theme';
 
 export interface WidthClass {
+  /** Below 375: the smallest phones. */
+  narrow: boolean;
   /** Below 768. */
   phone: boolean;
   /** From 1024: room for a list beside its detail. */
@@ -19,9 +21,16 @@ function subscribe(notify: () => void): () => void {
 const useAtLeast = (width: number): boolean =>
   useSyncExternalStore(subscribe, () => Dimensions.get('window').width >= width);
 
+const SHORT = 480;
+
+/** Whether the window is as low as a phone on its side. */
+export const useShort = (): boolean =>
+  useSyncExternalStore(subscribe, () => Dimensions.get('window').height < SHORT);
+
 /** The window's width class. Renders again only when the class changes. */
 export function useWidth(): WidthClass {
   return {
+    narrow: !useAtLeast(widths.phone),
     phone: !useAtLeast(widths.tablet),
     desktop: useAtLeast(widths.desktop),
     wide: useAtLeast(widths.wide),

@@ -26,7 +26,7 @@ import { isSigned } from '@/domain/seals';
 import { useDataset } from '@/hooks/useDataset';
 import { useReadOnly, useUser } from '@/hooks/useSession';
 import { useToday } from '@/hooks/useToday';
-import { useWidth } from '@/hooks/useWidth';
+import { useShort, useWidth } from '@/hooks/useWidth';
 import { newId } from '@/services/store';
 import { FindingList } from './FindingList';
 import { InspectionDetails, type Details } from './InspectionDetails';
@@ -39,6 +39,7 @@ import { useAutosave } from './useAutosave';
 function Editor({ id, client }: { id: string; client: Client }): ReactElement {
   const { t } = useTranslation();
   const { desktop } = useWidth();
+  const short = useShort();
   const data = useDataset();
   const run = useAction();
   const today = useToday();
@@ -117,7 +118,7 @@ function Editor({ id, client }: { id: string; client: Client }): ReactElement {
       )}
     </>
   );
-  const steps = <InspectionSteps inspectionId={id} current={0} signed={signed} />;
+  const steps = <InspectionSteps inspectionId={id} current={0} />;
   const details = (
     <View className="gap-4">
       {!desktop && steps}
@@ -142,7 +143,7 @@ function Editor({ id, client }: { id: string; client: Client }): ReactElement {
       }
     >
       {desktop && steps}
-      <View className="-mb-4 flex-1 flex-row gap-6 md:-mb-6">
+      <View className={`flex-1 flex-row gap-6 ${short ? '-mb-2' : '-mb-4 md:-mb-6'}`}>
         {desktop && (
           <View className="w-[360px]">
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="pb-6">

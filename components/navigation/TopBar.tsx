@@ -10,7 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { colors, tones } from '@/config/theme';
 import { useUser } from '@/hooks/useSession';
-import { useWidth } from '@/hooks/useWidth';
+import { useShort, useWidth } from '@/hooks/useWidth';
 import { Logo } from './Logo';
 
 const TARGET =
@@ -26,14 +26,14 @@ function SyncLink(): ReactElement {
       role="link"
       aria-label={t('sync.named', { state: label })}
       onPress={() => router.navigate('/settings/sync')}
-      className={`${TARGET} shrink`}
+      className={`${TARGET} ms-auto shrink`}
     >
       <View
-        className="shrink flex-row items-center gap-1.5 rounded-full px-3 py-1.5"
+        className="shrink flex-row items-center gap-1.5 rounded-full px-2 py-1.5 md:px-3"
         style={{ backgroundColor: loud ? tones[tone].fill : colors.brand.dark }}
       >
         <Icon icon={icon} size={16} color={color} />
-        <Text variant="label" numberOfLines={1} className="shrink" style={{ color }}>
+        <Text variant="label" numberOfLines={2} className="shrink" style={{ color }}>
           {label}
         </Text>
       </View>
@@ -72,6 +72,7 @@ export function TopBar({ bare }: { bare: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { phone, wide } = useWidth();
+  const short = useShort();
   const { top, left, right } = useSafeAreaInsets();
   const openMenu = () => navigation.dispatch(DrawerActions.openDrawer());
   return (
@@ -80,14 +81,15 @@ export function TopBar({ bare }: { bare: boolean }): ReactElement {
       className="bg-brand"
       style={{ paddingTop: top, paddingHorizontal: Math.max(left, right) }}
     >
-      <View className="h-14 flex-row items-center gap-1 px-2 md:h-16 md:gap-2 md:px-4">
+      <View
+        className={`flex-row items-center gap-1 px-2 md:gap-2 md:px-4 ${short ? 'h-12' : 'h-14 md:h-16'}`}
+      >
         {!bare && !wide && (
           <Pressable role="button" aria-label={t('menu.open')} onPress={openMenu} className={TARGET}>
             <Icon icon={MenuIcon} size={22} color={colors.card} />
           </Pressable>
         )}
         {(bare || !wide) && <Logo bare={phone && !bare} />}
-        <View className="grow" />
         {!bare && <SyncLink />}
         {!bare && <UserLink />}
       </View>

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
@@ -30,7 +30,7 @@ export function Thumbnail({ fileKey, size = 56 }: Props): ReactElement {
           style={{ width: size, height: size }}
         />
       ) : (
-        <Icon icon={fileKey ? CloudDownload : ImageOff} size={20} color={colors.ink.muted} />
+        <Icon icon={fileKey ? CloudDownload : ClipboardList} size={20} color={colors.ink.muted} />
       )}
     </View>
   );

@@ -43,7 +43,7 @@ export function LockedReport({ seal }: { seal: Seal }): ReactElement {
         />
       }
     >
-      <InspectionSteps inspectionId={inspectionId} current={1} signed />
+      <InspectionSteps inspectionId={inspectionId} current={1} />
       <SealNotices inspectionId={inspectionId} />
       {report && (
         <Beside content={report.content}>

@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useWidth } from '@/hooks/useWidth';
+import { useShort, useWidth } from '@/hooks/useWidth';
 import { IconButton } from './Button';
 import { goBack } from './goBack';
 import { IconTile } from './Icon';
@@ -22,9 +22,12 @@ interface HeaderProps {
   actions?: ReactNode;
 }
 
-function Header({ title, subtitle, icon, back, actions }: HeaderProps): ReactElement {
+/** A pinned header takes its room from the list below it, so in a small window it keeps to single lines. */
+function Header(props: HeaderProps & { pinned: boolean }): ReactElement {
+  const { title, subtitle, icon, back, actions, pinned } = props;
   const { t } = useTranslation();
-  const { phone } = useWidth();
+  const { phone, narrow } = useWidth();
+  const short = useShort();
   return (
     <View className="flex-row flex-wrap items-center gap-3">
       <View className="grow basis-44 flex-row items-center gap-3">
@@ -37,13 +40,13 @@ function Header({ title, subtitle, icon, back, actions }: HeaderProps): ReactEle
             onPress={typeof back === 'function' ? back : () => goBack(back)}
           />
         )}
-        {icon && !phone && <IconTile icon={icon} large />}
+        {icon && !phone && !short && <IconTile icon={icon} large />}
         <View className="flex-1">
-          <Text variant="title" level={1} numberOfLines={2}>
+          <Text variant="title" level={1} numberOfLines={pinned && (narrow || short) ? 1 : 2}>
             {title}
           </Text>
           {!!subtitle && (
-            <Text variant="soft" numberOfLines={2}>
+            <Text variant="soft" numberOfLines={pinned && (phone || short) ? 1 : 2}>
               {subtitle}
             </Text>
           )}
@@ -68,11 +71,14 @@ interface Props extends HeaderProps {
 /** The frame of every screen: header, content spaced by 16 px, sticky footer, safe areas and document title. */
 export function Page({ scroll = true, scrollRef, fluid, footer, children, ...header }: Props): ReactElement {
   const { bottom, left, right } = useSafeAreaInsets();
+  const short = useShort();
   useDocumentTitle(header.title);
   const column = `w-full self-center ${fluid ? '' : 'max-w-page'}`;
   const content = (
-    <View className={`${column} gap-4 p-4 md:p-6 ${scroll ? '' : 'flex-1'}`}>
-      <Header {...header} />
+    <View
+      className={`${column} ${short ? 'gap-2 px-4 py-2 md:px-6' : 'gap-4 p-4 md:p-6'} ${scroll ? '' : 'flex-1'}`}
+    >
+      <Header {...header} pinned={!scroll} />
       {children}
     </View>
   );
@@ -94,7 +100,9 @@ export function Page({ scroll = true, scrollRef, fluid, footer, children, ...hea
       )}
       {footer && (
         <View className="border-t border-hairline bg-card" style={{ paddingBottom: bottom }}>
-          <View className={`${column} flex-row flex-wrap items-center justify-end gap-3 px-4 py-3 md:px-6`}>
+          <View
+            className={`${column} flex-row flex-wrap items-center justify-end gap-3 px-4 md:px-6 ${short ? 'py-1' : 'py-3'}`}
+          >
             {footer}
           </View>
         </View>

@@ -31,7 +31,7 @@ export function Sheet(props: SheetProps & { overlay?: ReactNode }): ReactElement
   const { t } = useTranslation();
   const { phone } = useWidth();
   const insets = useSafeAreaInsets();
-  const body = <View className="shrink gap-4 px-5 pb-5 pt-1">{children}</View>;
+  const body = !!children && <View className="shrink gap-4 px-5 pb-5 pt-1">{children}</View>;
   return (
     <Modal
       transparent
