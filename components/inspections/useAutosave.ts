@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { DateFieldProps } from '@/components/ui/DateField';
 import { errorText } from '@/components/ui/errors';
 import type { TextFieldProps } from '@/components/ui/TextField';
+import { toast } from '@/components/ui/toast';
 import { performAsking } from '@/components/ui/useAction';
 import type { Command } from '@/domain/commands/edits';
 import { RuleError } from '@/domain/errors';
@@ -114,6 +115,8 @@ export function useAutosave<V extends object>({ entity, id, stored, blank, save 
     finishing.current = true;
     const written = await flush(create);
     finishing.current = false;
+    // The field that says so may be out of sight.
+    if (badDay) toast(t('errors.date'), { tone: 'overdue' });
     return written && !badDay;
   }
 

@@ -1,12 +1,14 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { t } from 'i18next';
 import { confirm } from '@/components/ui/confirm';
+import { useUnloadQuestion } from '@/components/ui/useUnloadQuestion';
 
 export const askToDiscard = (): Promise<boolean> =>
   confirm({ title: t('unsaved.ask'), action: t('unsaved.discard'), danger: true });
 
-/** While `atStake`, going back by button or gesture asks before the screen's input is given up. */
+/** While `atStake`, going back or reloading asks before the screen's input is given up. */
 export function useLeaveQuestion(atStake: boolean): void {
   const navigation = useNavigation();
+  useUnloadQuestion(atStake);
   usePreventRemove(atStake, async ({ data }) => (await askToDiscard()) && navigation.dispatch(data.action));
 }

@@ -8,6 +8,7 @@ import { confirm } from '@/components/ui/confirm';
 import { attempt } from '@/components/ui/errors';
 import { Notice } from '@/components/ui/Notice';
 import { useAction } from '@/components/ui/useAction';
+import { useUnloadQuestion } from '@/components/ui/useUnloadQuestion';
 import { limits } from '@/config/limits';
 import { colors } from '@/config/theme';
 import { removePhoto } from '@/domain/commands/findings';
@@ -37,6 +38,7 @@ export function FindingPhotos({
   const [viewing, setViewing] = useState<number>();
   const finding = data.get('finding', target.findingId);
   const photos = finding ? photosOf(data, finding) : [];
+  useUnloadQuestion(preparing > 0);
   if (disabled && photos.length === 0) return null;
 
   async function add(source: ImageSource) {

@@ -4,7 +4,7 @@ import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView } from 'react-native';
 import { InspectionSteps } from '@/components/inspections/InspectionSteps';
-import { askToDiscard, useLeaveQuestion } from '@/components/inspections/useLeaveQuestion';
+import { useLeaveQuestion } from '@/components/inspections/useLeaveQuestion';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
 import { Page } from '@/components/ui/Page';
@@ -28,7 +28,7 @@ export function DraftSigning({ inspectionId }: { inspectionId: string }): ReactE
   const data = useDataset();
   const run = useAction();
   const readOnly = useReadOnly();
-  const { desktop } = useWidth();
+  const { desktop, narrow } = useWidth();
   const page = useRef<ScrollView>(null);
   const [locking, setLocking] = useState(false);
   const content = useMemo(() => contentOf(data, inspectionId), [data, inspectionId]);
@@ -38,16 +38,20 @@ export function DraftSigning({ inspectionId }: { inspectionId: string }): ReactE
   const drawn = !full && hasInk(signer.svgPath);
   useLeaveQuestion(drawn);
 
-  async function add() {
-    if (full) return toast(t('errors.signatureLimit'), { tone: 'overdue' });
+  /** Resolves to whether the signature was stored. If not, the form comes into view. */
+  async function submit() {
     Keyboard.dismiss();
-    if (await signer.submit()) return;
+    if (await signer.submit()) return true;
     if (desktop) page.current?.scrollTo({ y: 0 });
     else page.current?.scrollToEnd();
+    return false;
   }
 
+  const add = () => (full ? toast(t('errors.signatureLimit'), { tone: 'overdue' }) : submit());
+
   async function lock() {
-    if (drawn && valid.length > 0 && !(await askToDiscard())) return;
+    // Whoever has just drawn means to be on the report.
+    if (signer.busy || (drawn && !(await submit()))) return;
     setLocking(true);
     await run(lockReport(inspectionId));
     setLocking(false);
@@ -68,7 +72,7 @@ export function DraftSigning({ inspectionId }: { inspectionId: string }): ReactE
       <Button
         {...shared}
         label={t('signing.add')}
-        icon={PenLine}
+        icon={narrow ? undefined : PenLine}
         variant={lockIsNext ? 'secondary' : 'primary'}
         busy={signer.busy}
         onPress={add}
@@ -76,7 +80,7 @@ export function DraftSigning({ inspectionId }: { inspectionId: string }): ReactE
       <Button
         {...shared}
         label={t('signing.lock')}
-        icon={Lock}
+        icon={narrow ? undefined : Lock}
         variant={lockIsNext ? 'primary' : 'secondary'}
         busy={locking}
         onPress={lock}

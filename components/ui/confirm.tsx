@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 import { Button } from './Button';
@@ -13,7 +14,9 @@ interface Options {
   danger?: boolean;
 }
 
-const useQuestion = create<{ asked?: Options & { answer: (agreed: boolean) => void } }>(() => ({}));
+type Asked = Options & { answer: (agreed: boolean) => void };
+
+const useQuestion = create<{ asked?: Asked; shownAt?: string }>(() => ({}));
 
 /** Asks in a dialog and resolves to whether the user agreed. */
 export function confirm(options: Options): Promise<boolean> {
@@ -23,15 +26,19 @@ export function confirm(options: Options): Promise<boolean> {
       useQuestion.setState({ asked: undefined });
       resolve(agreed);
     };
-    useQuestion.setState({ asked: { ...options, answer } });
+    useQuestion.setState({ asked: { ...options, answer }, shownAt: undefined });
   });
 }
 
-export function Question(): ReactElement | null {
+function Asking({ title, message, action, danger, answer }: Asked): ReactElement {
   const { t } = useTranslation();
-  const { asked } = useQuestion();
-  if (!asked) return null;
-  const { title, message, action, danger, answer } = asked;
+  // A browser's Back button leaves the screen that the question is about.
+  const path = usePathname();
+  useEffect(() => {
+    const { shownAt = path } = useQuestion.getState();
+    if (shownAt === path) useQuestion.setState({ shownAt });
+    else answer(false);
+  }, [path, answer]);
   const footer = (
     <>
       <Button
@@ -53,4 +60,9 @@ export function Question(): ReactElement | null {
       {!!message && <Text variant="soft">{message}</Text>}
     </Sheet>
   );
+}
+
+export function Question(): ReactElement | undefined {
+  const { asked } = useQuestion();
+  return asked && <Asking {...asked} />;
 }

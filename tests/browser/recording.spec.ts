@@ -17,6 +17,9 @@ async function sign(page, name: string) {
   await expect(text(page, name)).toBeVisible();
 }
 
+const asksBeforeReload = (page) =>
+  page.evaluate(() => !dispatchEvent(new Event('beforeunload', { cancelable: true })));
+
 test.describe(() => {
   test.use({ serviceWorkers: 'allow' });
 
@@ -48,7 +51,9 @@ test.describe(() => {
       await field(page, 'Description').pressSequentially('Fire door wedged open');
       await page.getByRole('radio', { name: 'High' }).click();
       await field(page, 'Responsible').fill('Sam Okafor');
-      await field(page, 'Deadline').fill(plusDays(today, -1));
+      await field(page, 'Deadline').fill(plusDays(today, -1).replace(/^20/, '00'));
+      await field(page, 'Deadline').blur();
+      await expect(field(page, 'Deadline'), 'a year of two digits').toHaveValue(plusDays(today, -1));
       await expectAccessible(page);
       finding = page.url();
     });
@@ -79,9 +84,11 @@ test.describe(() => {
         await page.setViewportSize({ width: PHONE.height, height: PHONE.width });
         await touchStroke(page, zigzag().slice(5));
         await page.setViewportSize(PHONE);
+        expect(await asksBeforeReload(page)).toBe(true);
         await button(page, 'Add signature').click();
         await expect(text(page, name)).toBeVisible();
       }
+      expect(await asksBeforeReload(page)).toBe(false);
       await page.reload();
       await button(page, 'Add signature').click();
       await expect(text(page, 'A report can have at most 4 signatures.')).toBeVisible();
@@ -237,14 +244,21 @@ test('a signed draft asks before a change, and changes from a teammate are flagg
   await button(page, 'Cancel').click();
   await expect(field(page, 'Title')).toHaveValue('Fire safety walk');
 
+  await button(page, /Loose cable/).click();
+  await expect(field(page, 'Description')).toBeVisible();
+  await page.reload();
+  await button(page, 'Delete finding').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('dialog'), 'a question leaves with its screen').toBeHidden();
+
   await byTeammate({ description: 'Loose mains cable' });
   await page.goto(`${path}/sign`);
   await expect(text(page, 'It must be signed again.')).toBeVisible();
   await button(page, 'Use my saved signature').click();
-  await button(page, 'Add signature').click();
-  await expect(text(page, 'Ana Silva')).toBeHidden();
   await button(page, 'Lock report').click();
   await expect.poll(() => pullAll(account, 'seal')).toHaveLength(1);
+  await expect(text(page, 'Ana Silva')).toBeHidden();
 
   await byTeammate({ description: 'Cable taped down' });
   await byTeammate({ id: crypto.randomUUID(), description: 'Late arrival', order: 2 });

@@ -13,11 +13,16 @@ export function DateControl(props: DateControlProps): ReactElement {
     if (input.current && value !== '' && input.current.value !== value) input.current.value = value ?? '';
   }, [value]);
 
-  const report = ({ currentTarget: { value: typed, validity }, type }: SyntheticEvent<HTMLInputElement>) => {
-    const day = typed || null;
+  const report = ({ currentTarget, type }: SyntheticEvent<HTMLInputElement>) => {
+    const { value: typed, validity } = currentTarget;
+    // The browser reads a year typed as 27 as 0027.
+    const day = (type === 'blur' ? typed.replace(/^00(?=[1-6])/, '20') : typed) || null;
     if (validity.badInput || (day && !isDay(day))) {
       if (type === 'blur') onInvalid?.();
-    } else if (day !== value || error) onChange(day);
+      return;
+    }
+    if (day && day !== typed) currentTarget.value = day;
+    if (day !== value || error) onChange(day);
   };
 
   return (
