@@ -40,6 +40,14 @@ test('the compliance PDF has the three counts and every item as it stands now', 
   expect(text).not.toMatch(/Closed|another client/);
 });
 
+test('a few long findings start on the first page of the compliance PDF', async () => {
+  const description = 'Guard missing on the saw. '.repeat(7);
+  const findings = [...'abcdefgh'].map((id) => entry('finding', id, { description, status: 'open' }));
+  const document = complianceDocument(Dataset.of([client, ...findings]), 'c', TODAY, localeOf());
+  const { pages } = await readPdf(await print(document));
+  expect(pages[0].text).toContain('Guard missing');
+});
+
 test.each([
   ['en', 400, 300, 3],
   ['ar', 400, 300, 3],
