@@ -106,7 +106,7 @@ function* overview(c: Context, { totals, findings }: ReportContent): Generator<M
     ],
   );
   yield* heading(c, t('report.actions'));
-  yield* write.table([6, 30, 16, 17, 16, 15], actionRows(c, findings), { headed: true });
+  yield* write.table([7, 29, 16, 17, 16, 15], actionRows(c, findings), { headed: true });
 }
 
 function findingBlocks(c: Context, finding: ReportFinding, index: number): Markup[] {
