@@ -28,7 +28,8 @@ export function SearchBox({ label, className = '', ...input }: Props): ReactElem
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className={`${INPUT_TEXT} ${inputBox({})} py-2.5 ps-10 ${input.value ? 'pe-11' : 'pe-3'}`}
+        // Both sides leave room for an icon, since the input takes the direction of its text, not the app's.
+        className={`${INPUT_TEXT} ${inputBox({})} py-2.5 pe-11 ps-10`}
         {...input}
       />
       <View className="pointer-events-none absolute start-3">

@@ -21,7 +21,7 @@ interface Props {
 export function Section({ title, icon, action, flush, className = '', children }: Props): ReactElement {
   return (
     <Card className={`overflow-hidden ${className}`}>
-      <View className="min-h-12 flex-row flex-wrap items-center gap-x-2 gap-y-1 border-b border-brand-edge bg-brand-tint px-4 py-1">
+      <View className="min-h-12 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1 border-b border-brand-edge bg-brand-tint px-4 py-1">
         {icon && <Icon icon={icon} color={colors.brand.DEFAULT} />}
         <Text variant="strong" level={2} className="grow basis-28 text-brand-dark">
           {title}
