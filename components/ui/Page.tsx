@@ -9,8 +9,13 @@ import { useShort, useWidth } from '@/hooks/useWidth';
 import { IconButton } from './Button';
 import { goBack } from './goBack';
 import { IconTile } from './Icon';
+import { roughWidth } from './roughWidth';
 import { Text } from './Text';
 import { useDocumentTitle } from './useDocumentTitle';
+
+const BACK_WIDTH = 56;
+/** With the back button. The most is a small phone's whole line. */
+const TITLE_WIDTH = { min: 176, max: 288 };
 
 interface HeaderProps {
   title: string;
@@ -28,9 +33,12 @@ function Header(props: HeaderProps & { pinned: boolean }): ReactElement {
   const { t } = useTranslation();
   const { phone, narrow } = useWidth();
   const short = useShort();
+  // The actions move below rather than break a word of the title.
+  const word = Math.max(...title.split(' ').map((one) => roughWidth(one, 20)));
+  const flexBasis = Math.min(Math.max(word + (back ? BACK_WIDTH : 0), TITLE_WIDTH.min), TITLE_WIDTH.max);
   return (
     <View className="flex-row flex-wrap items-center gap-3">
-      <View className="grow basis-44 flex-row items-center gap-3">
+      <View className="grow flex-row items-center gap-3" style={{ flexBasis }}>
         {back && (
           <IconButton
             label={t('common.back')}

@@ -14,7 +14,7 @@ interface Props {
 
 const STEP = 'min-h-11 gap-1 rounded-lg';
 
-/** Numbered circles with connectors. Each name has an equal share of the width below its circle, and wraps. */
+/** Numbered circles with connectors. Each name stands below its circle, and wraps between words. */
 export function Steps({ steps, current }: Props): ReactElement {
   const connector = (to: number) => {
     const color = to === 0 || to === steps.length ? '' : to <= current ? 'bg-brand' : 'bg-hairline';
@@ -48,7 +48,12 @@ export function Steps({ steps, current }: Props): ReactElement {
           </>
         );
         return (
-          <View key={label} role="listitem" aria-current={active ? 'step' : undefined} className="flex-1">
+          <View
+            key={label}
+            role="listitem"
+            aria-current={active ? 'step' : undefined}
+            className="shrink grow web:min-w-min web:basis-0"
+          >
             {onPress && !active ? (
               <Pressable
                 role="button"
