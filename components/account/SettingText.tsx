@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { codeText, errorText } from '@/components/ui/errors';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { useUnloadQuestion } from '@/components/ui/useUnloadQuestion';
 import { text } from '@/domain/fields';
 
 interface Props extends Omit<TextFieldProps, 'error' | 'onChangeText' | 'onBlur'> {
@@ -13,6 +14,8 @@ export function SettingText({ value, save, ...field }: Props): ReactElement {
   const [error, setError] = useState<string>();
   const latest = useRef('');
   const writes = useRef(Promise.resolve());
+  const unsaved = typed !== undefined && typed.trim() !== value;
+  useUnloadQuestion(unsaved);
 
   function change(input: string) {
     setTyped(input);
@@ -30,7 +33,7 @@ export function SettingText({ value, save, ...field }: Props): ReactElement {
       value={typed ?? value}
       error={error}
       onChangeText={change}
-      onBlur={() => typed?.trim() === value && setTyped(undefined)}
+      onBlur={() => !unsaved && setTyped(undefined)}
     />
   );
 }
