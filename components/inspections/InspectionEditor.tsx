@@ -62,7 +62,7 @@ function Editor({ id, client }: { id: string; client: Client }): ReactElement {
   });
 
   /** Every step onwards needs the inspection stored, even if nothing was typed. */
-  const ready = () => form.finish({ create: true });
+  const ready = () => form.finish({ create: !inspection });
 
   async function open(step: 'sign' | 'export') {
     if (await ready()) router.push(`/inspections/${id}/${step}`);

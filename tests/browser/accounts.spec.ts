@@ -218,8 +218,9 @@ test('an expired subscription allows exports but no changes, until it is renewed
   const { path } = await seedInspection(account, [{ description: 'Door seal is torn' }]);
   await page.goto('/health');
   await page.evaluate((team) => localStorage.setItem(`subscription/${team}`, 'expired'), account.user.teamId);
-  await openAs(page, account, `${server.url}${path}/export`);
+  await openAs(page, account, server.url + path);
   await expect(page.getByText(en.errors.readOnly)).toBeVisible();
+  await button(page, 'Export PDF').click();
   expect((await controlsOf(page).download()).name).toMatch(/\.pdf$/);
 
   await page.goto('/clients/new');
