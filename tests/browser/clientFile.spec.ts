@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { truncate, writeFile } from 'node:fs/promises';
 import { limits, MEGABYTE } from '@/config/limits';
 import { dayOf, plusDays, plusMonths } from '@/domain/dates';
-import { seedInspection } from '../support/seedReport';
+import { seedReport } from '../support/seedReport';
 import { expect, expectAccessible, openAs, PHONE, pullAll, pushAll, test, upsert } from './support';
 import { controlsOf, storedOnDevice } from './support/controls';
 
@@ -112,7 +112,7 @@ test('an attachment opens on a second device, and goes with its client', async (
   server,
   account,
 }, info) => {
-  const { clientId } = await seedInspection(account, { findings: [{}, {}], signers: ['Ines Roth'] });
+  const { clientId } = await seedReport(account, { findings: [{}, {}], signers: ['Ines Roth'] });
   const { button, field, text, choose } = controlsOf(page);
   const buffer = randomBytes(200_000);
   await openAs(page, account, `${server.url}/clients/${clientId}`);

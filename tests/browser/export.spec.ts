@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { readPdf } from '../support/pdf';
 import { cameraPhoto, cornersOf, UPRIGHT } from '../support/photos';
-import { keyOf, samplePhoto, seedInspection, seedPlan, upload } from '../support/seedReport';
+import { keyOf, samplePhoto, seedReport, seedPlan, upload } from '../support/seedReport';
 import { expect, expectAccessible, openAs, PHONE, pushAll, test, upsert } from './support';
 import { button, choosePhotos, exportPdf, field } from './support/recording';
 
@@ -39,7 +39,7 @@ test.describe('with the network cut', () => {
       description: at === 0 ? 'Exit blocked ≥ 5 kΩ ✓ 🔥 非常口です' : `Defect ${at + 1}`,
       deadline: '2027-03-01',
     }));
-    const seeded = await seedInspection(account, { findings, photos, signers: ['Ines Roth', 'Tom Baker'] });
+    const seeded = await seedReport(account, { findings, photos, signers: ['Ines Roth', 'Tom Baker'] });
     const address = `${server.url}/inspections/${seeded.inspectionId}/export`;
     await openAs(page, account, address);
     const before = await save(page);
@@ -77,7 +77,7 @@ test.describe('on a phone', () => {
     account,
     server,
   }) => {
-    const { inspectionId } = await seedInspection(account, {
+    const { inspectionId } = await seedReport(account, {
       findings: [{ description: 'Label reads க', deadline: '2027-03-01' }],
       photos: [await samplePhoto(0, 720)],
     });
@@ -115,7 +115,7 @@ test.describe('on a phone', () => {
     account,
     server,
   }) => {
-    const { clientId } = await seedInspection(account, { findings: [] });
+    const { clientId } = await seedReport(account, { findings: [] });
     const markers = ['Extinguisher', 'יציאה', 'Hydrant'].map((note, at) => ({
       n: at + 1,
       x: at / 2,
@@ -140,7 +140,7 @@ test("a draft prints its photos upright, and its PDF follows a teammate's edit",
   account,
   server,
 }) => {
-  const { inspectionId, data } = await seedInspection(account, {
+  const { inspectionId, data } = await seedReport(account, {
     findings: [{ description: 'First wording' }],
   });
   const [finding] = data.all('finding');
@@ -170,7 +170,7 @@ test('an older seal exports as it was signed, and a damaged photo is named or fe
   server,
 }) => {
   const photo = await samplePhoto(0, 720);
-  const { inspectionId, data } = await seedInspection(account, {
+  const { inspectionId, data } = await seedReport(account, {
     findings: [{ description: 'Newer wording' }],
     photos: [photo],
     signers: ['Ines Roth'],

@@ -1,4 +1,4 @@
-import { seedInspection } from '../support/seedReport';
+import { seedReport } from '../support/seedReport';
 import { expect, expectAccessible, openAs, pullAll, pushAll, test, upsert } from './support';
 import { controlsOf } from './support/controls';
 
@@ -8,7 +8,7 @@ test('acceptance check 7: a finding saved to the library prefills a new one', as
   account,
 }) => {
   const finding = { description: 'Extincteur périmé', location: 'Hall B', action: 'Replace it' };
-  const { inspectionId } = await seedInspection(account, { findings: [finding] });
+  const { inspectionId } = await seedReport(account, { findings: [finding] });
   await pushAll(
     account,
     Array.from({ length: 300 }, (_, n) => upsert('findingTemplate', { text: `Cable ${n}` })),
@@ -60,7 +60,7 @@ test('acceptance check 12: a risk level in use is not deleted until its findings
   account,
 }) => {
   // The findings are High, Medium, Low and High, in a signed report.
-  await seedInspection(account, { findings: [{}, {}, {}, {}], signers: ['Ines Roth'] });
+  await seedReport(account, { findings: [{}, {}, {}, {}], signers: ['Ines Roth'] });
   const { button, text } = controlsOf(page);
   const dialog = controlsOf(page, page.getByRole('dialog'));
   const rows = page.getByRole('main').getByRole('listitem');

@@ -1,6 +1,6 @@
 import { device, launchAs, reports, restart, screen, server, setOnline, sharePdf } from './support';
 
-const { samplePhoto, seedInspection, seedPlan } = reports;
+const { samplePhoto, seedReport, seedPlan } = reports;
 
 test('a signed report is printed offline, with page numbers and a running header', async () => {
   const account = await server.signUp({ country: 'GB' });
@@ -8,7 +8,7 @@ test('a signed report is printed offline, with page numbers and a running header
   const findings = ['Exit blocked src="x" ≥ ✓', 'יציאה 12345', 'Third', 'Fourth'].map((description) => ({
     description,
   }));
-  const { inspectionId } = await seedInspection(account, { findings, photos, signers: ['Ines Roth'] });
+  const { inspectionId } = await seedReport(account, { findings, photos, signers: ['Ines Roth'] });
   await launchAs(account, `/inspections/${inspectionId}/export`);
   await screen.findByRole('button', { name: 'Share' });
 
@@ -40,7 +40,7 @@ test('a signed report is printed offline, with page numbers and a running header
 
 test('without a share sheet, a plan is saved to a folder, on Letter in the United States', async () => {
   const account = await server.signUp({ country: 'US' });
-  const { clientId } = await seedInspection(account, { findings: [] });
+  const { clientId } = await seedReport(account, { findings: [] });
   const markers = [{ n: 1, x: 0.5, y: 0.5, note: 'Hydrant' }];
   const planId = await seedPlan(account, clientId, (await samplePhoto(0, 720)).stored, markers);
   device.sharingAvailable = false;

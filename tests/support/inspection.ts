@@ -1,23 +1,35 @@
 import type { Client } from '../server/support/client';
 import { pullAll, pushAll, upsert } from './push';
 
-/** A client with one draft inspection and these findings, on the server. */
-export async function seedInspection(account: Client, findings: object[] = []) {
-  const [level] = await pullAll(account, 'riskLevel');
-  const client = upsert('client', { name: 'Alpha Foods' });
+/** The changes that make a client, then one inspection of theirs, then its findings. */
+export function draftInspection(findings: object[], details: { client?: object; inspection?: object } = {}) {
+  const client = upsert('client', { name: 'Alpha Foods', ...details.client });
   const clientId = client.entityId;
-  const inspection = upsert('inspection', { clientId, title: 'Fire safety walk', date: '2027-01-06' });
+  const inspection = upsert('inspection', {
+    clientId,
+    title: 'Fire safety walk',
+    date: '2027-01-06',
+    ...details.inspection,
+  });
   const inspectionId = inspection.entityId;
   const records = findings.map((fields, index) =>
-    upsert('finding', { clientId, inspectionId, riskLevelId: level.id, order: index + 1, ...fields }),
+    upsert('finding', { clientId, inspectionId, order: index + 1, ...fields }),
   );
-  await pushAll(account, [client, inspection, ...records]);
   return {
     clientId,
     inspectionId,
     path: `/inspections/${inspectionId}` as const,
     findings: records.map(({ payload }) => payload),
+    changes: [client, inspection, ...records],
   };
+}
+
+/** A client with one draft inspection and these findings, on the server. */
+export async function seedInspection(account: Client, findings: object[] = []) {
+  const [{ id: riskLevelId }] = await pullAll(account, 'riskLevel');
+  const draft = draftInspection(findings.map((fields) => ({ riskLevelId, ...fields })));
+  await pushAll(account, draft.changes);
+  return draft;
 }
 
 /** Quick up-and-down strokes that fit any signature pad: 200 wide and 100 high, plus `shift`. */

@@ -9,6 +9,7 @@ import { contentFingerprint, contentOf, mediaKeyFor } from '@/domain/report';
 import { parseRecord } from '@/domain/validate';
 import { signature } from '../reports/support/samples';
 import type { Client } from '../server/support/client';
+import { draftInspection } from './inspection';
 import { pullAll, pushAll, upsert } from './push';
 
 const REAL = ['iphone_hdr_NO.jpg', 'Landscape_1.jpg', 'HMD_Nokia_8.3_5G.jpg'];
@@ -61,38 +62,35 @@ const datasetOf = (changes: ReturnType<typeof upsert>[]) =>
     })) as Entry[],
   );
 
-/** A client with one inspection, on the server. Photos are dealt to the findings in order; only print copies are uploaded. */
-export async function seedInspection(
+/** An inspection with all that a report prints. Photos are dealt to the findings in order; only print copies are uploaded. */
+export async function seedReport(
   account: Client,
   { findings, photos = [], signers = [] }: { findings: object[]; photos?: SamplePhoto[]; signers?: string[] },
 ) {
   const levels = (await pullAll(account, 'riskLevel')).sort((a, b) => b.rank - a.rank);
-  const client = upsert('client', { name: 'Alpha Foods', note: '12 Mill Lane, Leeds' });
-  const clientId = client.entityId;
-  const inspection = upsert('inspection', {
-    clientId,
-    title: 'Fire safety walk',
-    date: '2027-01-06',
-    location: 'Packing hall',
-    inspector: 'Ines Roth',
-  });
-  const inspectionId = inspection.entityId;
-  const changes = [upsert('company', { id: COMPANY_ID, name: 'Northgate Safety' }), client, inspection];
   const each = Math.ceil(photos.length / findings.length);
-  for (const [order, fields] of findings.entries()) {
+  const files = [];
+  const illustrated = [];
+  for (const [at, fields] of findings.entries()) {
     const id = randomUUID();
-    const own = [];
-    for (const { print, width, height } of photos.slice(order * each, (order + 1) * each)) {
+    const photoIds = [];
+    for (const { print, width, height } of photos.slice(at * each, (at + 1) * each)) {
       const printKey = await upload(account, print);
-      own.push(upsert('photo', { ownerType: 'finding', ownerId: id, printKey, width, height }));
+      files.push(upsert('photo', { ownerType: 'finding', ownerId: id, printKey, width, height }));
+      photoIds.push(files.at(-1).entityId);
     }
-    const photoIds = own.map((photo) => photo.entityId);
-    const riskLevelId = levels[order % levels.length].id;
-    changes.push(
-      ...own,
-      upsert('finding', { id, clientId, inspectionId, riskLevelId, photoIds, order, ...fields }),
-    );
+    illustrated.push({ id, riskLevelId: levels[at % levels.length].id, photoIds, ...fields });
   }
+  const draft = draftInspection(illustrated, {
+    client: { note: '12 Mill Lane, Leeds' },
+    inspection: { location: 'Packing hall', inspector: 'Ines Roth' },
+  });
+  const { clientId, inspectionId } = draft;
+  const changes = [
+    upsert('company', { id: COMPANY_ID, name: 'Northgate Safety' }),
+    ...files,
+    ...draft.changes,
+  ];
 
   const current = () => datasetOf([...levels.map((level) => upsert('riskLevel', level)), ...changes]);
   if (signers.length > 0) {
@@ -108,7 +106,7 @@ export async function seedInspection(
     changes.push(upsert('seal', seal.payload));
   }
   await pushAll(account, changes);
-  return { inspectionId, clientId, client: client.payload, levels, data: current() };
+  return { inspectionId, clientId, client: draft.changes[0].payload, levels, data: current() };
 }
 
 /** A plan of the client's, with its image uploaded. */
