@@ -63,6 +63,15 @@ module.exports = defineConfig([
     files: ['app/**/*.tsx', 'components/**/*.tsx'],
     plugins: { i18next },
     rules: {
+      // The plugin sees markup only; these are the texts that handlers show.
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(CallExpression[callee.name="toast"] > Literal:first-child, Property[key.name=/^(title|message|label|action|hint|done)$/] > Literal.value)[value=/^[A-Z]/]',
+          message: 'Put this text in the locale files.',
+        },
+      ],
       'i18next/no-literal-string': [
         'error',
         {
