@@ -69,13 +69,15 @@ export function lateFindings(data: Dataset, inspectionId: string): Map<string, '
   return late;
 }
 
-/** Whether the inspection's findings or own details have changed since its current seal. */
-export function hasLateWork(data: Dataset, inspectionId: string): boolean {
+/** Whether the inspection's own fields have changed since its current seal. */
+export function hasLateDetails(data: Dataset, inspectionId: string): boolean {
   const sealed = sealsOf(data, inspectionId)[0]?.detailsDigest;
   const inspection = data.get('inspection', inspectionId);
-  if (sealed && inspection && sealed !== detailsDigest(inspection)) return true;
-  return lateFindings(data, inspectionId).size > 0;
+  return Boolean(sealed && inspection && sealed !== detailsDigest(inspection));
 }
+
+export const hasLateWork = (data: Dataset, inspectionId: string): boolean =>
+  hasLateDetails(data, inspectionId) || lateFindings(data, inspectionId).size > 0;
 
 /** Refuses a change that would void signatures on drafts, so that the user can be asked first. */
 export function guardSignatures(data: Dataset, inspectionIds: readonly string[]): void {

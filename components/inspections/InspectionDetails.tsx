@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { DateField } from '@/components/ui/DateField';
+import { StatusPill } from '@/components/ui/Pill';
 import { TextField } from '@/components/ui/TextField';
 import type { Day } from '@/domain/dates';
 import type { Autosave } from './useAutosave';
@@ -14,13 +15,14 @@ export interface Details {
   inspector: string;
 }
 
-export function InspectionDetails({
-  form,
-  disabled,
-}: {
+interface Props {
   form: Autosave<Details>;
   disabled: boolean;
-}): ReactElement {
+  /** A teammate's edit arrived after the report was locked. */
+  late: boolean;
+}
+
+export function InspectionDetails({ form, disabled, late }: Props): ReactElement {
   const { t } = useTranslation();
   const title = form.text('title');
   const location = form.text('location');
@@ -29,6 +31,7 @@ export function InspectionDetails({
   const half = 'grow basis-36';
   return (
     <Card className="gap-3 p-4">
+      {late && <StatusPill label={t('inspection.edited')} tone="upcoming" />}
       <TextField label={t('fields.title')} disabled={disabled} {...title} />
       <TextField label={t('fields.location')} disabled={disabled} {...location} />
       <View className="flex-row flex-wrap gap-3">

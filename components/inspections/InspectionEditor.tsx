@@ -22,7 +22,7 @@ import { deleteInspection, saveInspection } from '@/domain/commands/inspections'
 import { reopenReport } from '@/domain/commands/signing';
 import { isUuid } from '@/domain/fields';
 import type { Client } from '@/domain/records';
-import { isSigned } from '@/domain/seals';
+import { hasLateDetails, isSigned } from '@/domain/seals';
 import { useDataset } from '@/hooks/useDataset';
 import { useReadOnly, useUser } from '@/hooks/useSession';
 import { useToday } from '@/hooks/useToday';
@@ -123,7 +123,7 @@ function Editor({ id, client }: { id: string; client: Client }): ReactElement {
     <View className="gap-4">
       {!desktop && steps}
       <SealNotices inspectionId={id} />
-      <InspectionDetails form={form} disabled={!editable} />
+      <InspectionDetails form={form} disabled={!editable} late={hasLateDetails(data, id)} />
     </View>
   );
 

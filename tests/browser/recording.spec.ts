@@ -267,6 +267,12 @@ test('a signed draft asks before a change, and changes from a teammate are flagg
     /taped down.*Changed after signing/,
     /Late arrival.*Added after signing/,
   ]);
+  const [inspection] = await pullAll(account, 'inspection');
+  await pushAll(account, [
+    upsert('inspection', { ...inspection, title: 'Renamed', updatedAt: new Date().toISOString() }),
+  ]);
+  await page.reload();
+  await expect(text(page, /^Changed after signing$/)).toHaveCount(2);
   await page.goto(`${path}/sign`);
   await expect(text(page, 'Loose mains cable')).toBeVisible();
 
