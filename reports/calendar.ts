@@ -20,16 +20,23 @@ type Component = [name: string, properties: Property[], parts: Component[]];
 
 const text = (name: string, value: string): Property => [name, {}, 'text', value];
 
-function eventOf(data: Dataset, item: Item, due: Day, t: TFunction, now: Instant): Component {
+/** Looked up once for a calendar: a lookup for each event would take as long as all the rest. */
+const wordsOf = (t: TFunction) => ({
+  fields: t('fields', { returnObjects: true }),
+  kinds: t('kind', { returnObjects: true }),
+});
+type Words = ReturnType<typeof wordsOf>;
+
+function eventOf(data: Dataset, item: Item, due: Day, { fields, kinds }: Words, now: Instant): Component {
   const { title, client, risk, responsible, location, action } = factsOf(data, item);
-  const kind = t(`kind.${item.kind}`);
+  const kind = kinds[item.kind];
   const summary = excerpt(title, SUMMARY_LENGTH) || kind;
   const labelled: [string, string][] = [
-    [t('fields.client'), client],
-    [t('fields.kind'), kind],
-    [t('fields.risk'), risk],
-    [t('fields.responsible'), responsible],
-    [t('fields.action'), action],
+    [fields.client, client],
+    [fields.kind, kind],
+    [fields.risk, risk],
+    [fields.responsible, responsible],
+    [fields.action, action],
   ];
   const details = labelled.filter(([, value]) => value).map(([label, value]) => `${label}: ${value}`);
   const alarm: Property[] = [
@@ -57,10 +64,11 @@ function eventOf(data: Dataset, item: Item, due: Day, t: TFunction, now: Instant
 
 /** An iCalendar file with an all-day event for each item that has a date. An item always has the same UID. */
 export function calendarOf(data: Dataset, items: readonly Item[], t: TFunction, now: Instant): string {
+  const words = wordsOf(t);
   const calendar: Component = [
     'vcalendar',
     [text('version', '2.0'), text('prodid', '-//On Site Inspection Report//EN'), text('method', 'PUBLISH')],
-    items.flatMap((item) => (item.due ? [eventOf(data, item, item.due, t, now)] : [])),
+    items.flatMap((item) => (item.due ? [eventOf(data, item, item.due, words, now)] : [])),
   ];
   return ICAL.stringify(calendar);
 }
