@@ -18,6 +18,7 @@ export function draftInspection(findings: object[], details: { client?: object; 
   return {
     clientId,
     inspectionId,
+    client: client.payload,
     path: `/inspections/${inspectionId}` as const,
     findings: records.map(({ payload }) => payload),
     changes: [client, inspection, ...records],

@@ -76,8 +76,9 @@ export async function seedReport(
     const photoIds = [];
     for (const { print, width, height } of photos.slice(at * each, (at + 1) * each)) {
       const printKey = await upload(account, print);
-      files.push(upsert('photo', { ownerType: 'finding', ownerId: id, printKey, width, height }));
-      photoIds.push(files.at(-1).entityId);
+      const photo = upsert('photo', { ownerType: 'finding', ownerId: id, printKey, width, height });
+      files.push(photo);
+      photoIds.push(photo.entityId);
     }
     illustrated.push({ id, riskLevelId: levels[at % levels.length].id, photoIds, ...fields });
   }
@@ -106,7 +107,7 @@ export async function seedReport(
     changes.push(upsert('seal', seal.payload));
   }
   await pushAll(account, changes);
-  return { inspectionId, clientId, client: draft.changes[0].payload, levels, data: current() };
+  return { inspectionId, clientId, client: draft.client, levels, data: current() };
 }
 
 /** A plan of the client's, with its image uploaded. */
