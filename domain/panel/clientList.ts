@@ -1,5 +1,4 @@
-import type { Client } from '../records';
-import { fold, matcher } from '../search';
+import { matcher } from '../search';
 import { needsAttention, type ClientSummary } from './summary';
 
 export const COLUMNS = ['name', 'overdue', 'upcoming', 'open', 'risk', 'nextDue', 'lastInspection'] as const;
@@ -57,14 +56,6 @@ export function sortClients(rows: readonly ClientSummary[], sort: Sort): readonl
   return [...rows].sort(byColumn(sort.replace('-', '') as keyof typeof VALUES, sort[0] === '-' ? -1 : 1));
 }
 
-const searchTexts = new WeakMap<Client, string>();
-
-function searchText(client: Client): string {
-  let text = searchTexts.get(client);
-  if (text === undefined) searchTexts.set(client, (text = fold(`${client.name} ${client.note}`)));
-  return text;
-}
-
 export function filterClients(
   rows: readonly ClientSummary[],
   query: string,
@@ -73,7 +64,7 @@ export function filterClients(
   const kept = attentionOnly ? rows.filter(needsAttention) : rows;
   if (!query.trim()) return kept;
   const matches = matcher(query);
-  return kept.filter(({ client }) => matches(searchText(client)));
+  return kept.filter(({ searchText }) => matches(searchText));
 }
 
 /**

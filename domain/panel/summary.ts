@@ -3,6 +3,7 @@ import type { Day } from '../dates';
 import { riskLevelsOf } from '../findings';
 import { compareKeys } from '../order';
 import type { Client, RiskLevel } from '../records';
+import { fold } from '../search';
 import { clientStatus, COUNTS, type ClientStatus, type Counts } from '../status';
 
 /** One row of the panel. It keeps its identity until something that it shows changes. */
@@ -13,6 +14,8 @@ export interface ClientSummary extends ClientStatus {
   /** The earliest date, from today on, on which something falls due. */
   nextDue: Day | undefined;
   lastInspection: Day | undefined;
+  /** Folded beforehand, so that the first key of a search costs no more than the next. */
+  searchText: string;
 }
 
 export interface Totals extends Counts {
@@ -39,7 +42,8 @@ export function summaryOf(data: Dataset, client: Client, today: Day): ClientSumm
     for (const { date } of inspections) {
       if (date <= today && (!lastInspection || date > lastInspection)) lastInspection = date;
     }
-    return { ...status, client, risk, nextDue, lastInspection };
+    const searchText = fold(`${client.name} ${client.note}`);
+    return { ...status, client, risk, nextDue, lastInspection, searchText };
   });
 }
 
