@@ -55,6 +55,8 @@ test('a signed report has its headings, facts, risk colours, photos, signature a
   );
   expect(body.match(/"Heading2"/g)).toHaveLength(2);
   expect(body).toMatch(/w:fill="DC2626"[^]*w:fill="ffff00"/);
+  // The format's schema requires a pattern on every shading.
+  expect(body + (await part('styles.xml'))).not.toMatch(/<w:shd(?![^>]*w:val=)/);
   expect(pictures.slice(0, 3)).toEqual(files);
   const shapes = [...body.matchAll(/<wp:extent cx="(\d+)" cy="(\d+)"/g)].map(
     ([, x, y]) => Number(x) / Number(y),

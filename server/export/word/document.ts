@@ -36,7 +36,10 @@ function stylesFor({ language }: ReportLocale): IStylesOptions {
     {
       id: 'Warning',
       run: { bold: true, color: hex(tones.upcoming.text) },
-      paragraph: { shading: { fill: hex(tones.upcoming.fill) }, spacing: { after: 200 } },
+      paragraph: {
+        shading: { type: 'clear', fill: hex(tones.upcoming.fill) } as const,
+        spacing: { after: 200 },
+      },
     },
     { id: 'Signature', paragraph: { border: rule(soft, 4), spacing: { before: 120, after: 60 } } },
     { id: 'Fingerprint', run: { font: 'Courier New', size: 17 } },
