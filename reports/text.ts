@@ -17,8 +17,11 @@ export function excerpt(text: string, length: number): string {
   return `${cut.replace(/ \S{0,15}$/, '')}…`;
 }
 
-export const hasRightToLeft = (text: string): boolean =>
-  /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/.test(text);
+/** Hebrew, Arabic and their neighbours, for use within a character class. */
+export const RIGHT_TO_LEFT = '\\u0590-\\u08FF\\uFB1D-\\uFDFF\\uFE70-\\uFEFC';
+const RIGHT_LETTER = new RegExp(`[${RIGHT_TO_LEFT}]`);
+
+export const hasRightToLeft = (text: string): boolean => RIGHT_LETTER.test(text);
 
 /** Whether the first letter is Hebrew or Arabic; undefined for a text without letters. */
 export function startsRightToLeft(text: string): boolean | undefined {

@@ -4,7 +4,7 @@ import type { Expiring } from '@/domain/reminders/job';
 import { inline, markup } from '@/reports/html/markup';
 import { expiringTitle } from '@/reports/itemFacts';
 import { reportLocale } from '@/reports/locale';
-import { excerpt } from '@/reports/text';
+import { excerpt, hasRightToLeft } from '@/reports/text';
 import type { Mail } from '../mail/mailer';
 import { translator } from '../translator';
 import type { Owner } from './owner';
@@ -27,7 +27,7 @@ export function reminderMail({ owner, recipient, client, company, items }: Lette
   /** A name in the other writing direction is isolated, or it would drag its neighbours along. */
   const name = (text: string, length = NAME_LENGTH): string => {
     const line = excerpt(text, length);
-    return rightToLeft || /[\u0590-\u08FF]/.test(line) ? inline(line) : line;
+    return rightToLeft || hasRightToLeft(line) ? inline(line) : line;
   };
 
   const intro = t('reminderMail.intro', { client: name(client) });

@@ -1,6 +1,6 @@
 import { colors } from '@/config/theme';
 import { markup, type Content, type Markup } from '@/reports/html/markup';
-import { printable, startsRightToLeft } from '@/reports/text';
+import { printable, RIGHT_TO_LEFT, startsRightToLeft } from '@/reports/text';
 import { Refusal } from '../../errors';
 
 // The body is written as WordprocessingML text, since the library's tree of a long report fills 900 MB and is
@@ -9,7 +9,6 @@ import { Refusal } from '../../errors';
 /** About twice a report of 2,000 findings. Each run costs time and memory, however short its text. */
 const MOST_RUNS = 100_000;
 
-const RIGHT_TO_LEFT = '\\u0590-\\u08FF\\uFB1D-\\uFDFF\\uFE70-\\uFEFF';
 const RIGHT_LETTER = `[${RIGHT_TO_LEFT}]`;
 const LEFT_LETTER = `[^\\P{L}${RIGHT_TO_LEFT}]`;
 /** A stretch of one direction's letters, with the signs between them and the digits that they end in. */
