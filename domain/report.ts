@@ -72,6 +72,10 @@ export const fingerprintOf = (text: string): string => bytesToHex(sha256(text));
 
 export const mediaKeyFor = (hash: string): string => `sha256-${hash}`;
 
+/** The hash that a media key promises. A key that another program chose says nothing about the content. */
+export const hashInKey = (key: string): string | undefined =>
+  /^sha256-([0-9a-f]{64})$/.exec(key.toLowerCase())?.[1];
+
 export const reportRisk = (level: RiskLevel | undefined): ReportRisk => ({
   label: level?.label ?? '–',
   color: level?.color ?? tones.neutral.border,

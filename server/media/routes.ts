@@ -1,5 +1,6 @@
 import { open } from 'node:fs/promises';
 import { MEDIA_KEY } from '@/domain/fields';
+import { hashInKey } from '@/domain/report';
 import type { Db } from '../database/tables';
 import { withTeam } from '../database/withTeam';
 import type { Routes } from '../deps';
@@ -30,7 +31,7 @@ export const mediaRoutes: Routes = async (app, { db, clock, settings: { dataDir 
   app.put<ByKey>('/media/:key', streamed, async ({ account: { teamId }, params: { key }, headers, raw }) => {
     if (Number(headers['content-length']) > MEDIA_BYTES) throw new Refusal(413, 'tooLarge');
     await receive(dataDir, raw, async ({ sha256, moveTo }) => {
-      if (/^sha256-[0-9a-f]{64}$/i.test(key) && key.toLowerCase() !== `sha256-${sha256}`) {
+      if ((hashInKey(key) ?? sha256) !== sha256) {
         throw new Refusal(422, 'invalid', 'The bytes do not match the hash in the key.');
       }
       // Under the team's lock, the purge cannot remove the file between its arrival and its row's.

@@ -1,22 +1,23 @@
 import { bytesToHex } from '@noble/hashes/utils';
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
-import { mediaKeyFor } from '@/domain/report';
+import { hashInKey, mediaKeyFor } from '@/domain/report';
 import { storageError } from '../store/replica';
 import { workspace } from '../store/workspace';
 import { downloadFile } from '../sync';
 import type { Bytes } from './fileStoreType';
 
-const keyFor = async (bytes: Bytes): Promise<string> =>
-  mediaKeyFor(bytesToHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes))));
+const hashOf = async (bytes: Bytes): Promise<string> =>
+  bytesToHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes)));
 
-/** A key that another program chose for its upload says nothing about the content. */
-const isIntact = async (key: string, bytes: Bytes): Promise<boolean> =>
-  !/^sha256-[0-9a-f]{64}$/.test(key) || key === (await keyFor(bytes));
+async function isIntact(key: string, bytes: Bytes): Promise<boolean> {
+  const promised = hashInKey(key);
+  return !promised || promised === (await hashOf(bytes));
+}
 
 /** Stores the bytes under their hash. They upload once a saved record names the key. */
 export async function storeFile(content: Uint8Array): Promise<string> {
   const bytes = content as Bytes;
-  const key = await keyFor(bytes);
+  const key = mediaKeyFor(await hashOf(bytes));
   try {
     await workspace().files.write(key, bytes);
   } catch (cause) {
