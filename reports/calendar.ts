@@ -4,6 +4,7 @@ import type { Dataset } from '@/domain/dataset';
 import { plusDays, type Day, type Instant } from '@/domain/dates';
 import type { Item } from '@/domain/status';
 import { factsOf } from './itemFacts';
+import { remembering } from './locale';
 import { excerpt, printable } from './text';
 
 const SUMMARY_LENGTH = 250;
@@ -20,23 +21,16 @@ type Component = [name: string, properties: Property[], parts: Component[]];
 
 const text = (name: string, value: string): Property => [name, {}, 'text', value];
 
-/** Looked up once for a calendar: a lookup for each event would take as long as all the rest. */
-const wordsOf = (t: TFunction) => ({
-  fields: t('fields', { returnObjects: true }),
-  kinds: t('kind', { returnObjects: true }),
-});
-type Words = ReturnType<typeof wordsOf>;
-
-function eventOf(data: Dataset, item: Item, due: Day, { fields, kinds }: Words, now: Instant): Component {
+function eventOf(data: Dataset, item: Item, due: Day, t: TFunction, now: Instant): Component {
   const { title, client, risk, responsible, location, action } = factsOf(data, item);
-  const kind = kinds[item.kind];
+  const kind = t(`kind.${item.kind}`);
   const summary = excerpt(title, SUMMARY_LENGTH) || kind;
   const labelled: [string, string][] = [
-    [fields.client, client],
-    [fields.kind, kind],
-    [fields.risk, risk],
-    [fields.responsible, responsible],
-    [fields.action, action],
+    [t('fields.client'), client],
+    [t('fields.kind'), kind],
+    [t('fields.risk'), risk],
+    [t('fields.responsible'), responsible],
+    [t('fields.action'), action],
   ];
   const details = labelled.filter(([, value]) => value).map(([label, value]) => `${label}: ${value}`);
   const alarm: Property[] = [
@@ -64,7 +58,7 @@ function eventOf(data: Dataset, item: Item, due: Day, { fields, kinds }: Words, 
 
 /** An iCalendar file with an all-day event for each item that has a date. An item always has the same UID. */
 export function calendarOf(data: Dataset, items: readonly Item[], t: TFunction, now: Instant): string {
-  const words = wordsOf(t);
+  const words = remembering(t);
   const calendar: Component = [
     'vcalendar',
     [text('version', '2.0'), text('prodid', '-//On Site Inspection Report//EN'), text('method', 'PUBLISH')],

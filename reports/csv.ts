@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import type { Dataset } from '@/domain/dataset';
 import { statusName, type Item } from '@/domain/status';
 import { factsOf } from './itemFacts';
+import { remembering } from './locale';
 
 /** Without it Excel reads the file in the system's legacy code page. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -23,13 +24,14 @@ const COLUMNS = [
 
 /** One row per item. Excel expects semicolons between cells wherever numbers have a decimal comma. */
 export function csvOf(data: Dataset, items: readonly Item[], t: TFunction, decimalComma: boolean): string {
+  const words = remembering(t);
   const rows = items.map((item) => {
     const facts = factsOf(data, item);
     const cells = {
       ...facts,
-      kind: t(`kind.${item.kind}`),
+      kind: words(`kind.${item.kind}`),
       description: facts.title,
-      status: t(`status.${statusName(item)}`),
+      status: words(`status.${statusName(item)}`),
       due: item.due ?? '',
     };
     return COLUMNS.map((column) => cells[column]);

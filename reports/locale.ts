@@ -11,8 +11,8 @@ export interface ReportLocale extends Format {
   paper: Paper;
 }
 
-/** A long report asks for the same few labels thousands of times, and i18next looks each up afresh. */
-function remembering(t: TFunction): TFunction {
+/** A long export asks for the same few labels thousands of times, and i18next looks each up afresh. */
+export function remembering(t: TFunction): TFunction {
   const texts = new Map<string, unknown>();
   return ((...call: Parameters<TFunction>) => {
     const id = JSON.stringify(call);
