@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import type { RiskLevel } from '@/domain/records';
 import { Box, Words } from '@/components/ui/plain';
+import type { RiskLevel } from '@/domain/records';
 
 /** A risk level as a dot and its label. In a long list, filled pills would drown out what is late. */
 export const RiskMark = ({ level }: { level: RiskLevel }): ReactElement => (

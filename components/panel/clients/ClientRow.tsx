@@ -1,8 +1,8 @@
 import { memo, useCallback, type ReactElement } from 'react';
+import { Box, Line, Press, Words } from '@/components/ui/plain';
 import { COUNTS } from '@/domain/status';
 import { excerpt } from '@/reports/text';
 import { keyRow } from '../keyMarks';
-import { Box, Line, Press, Words } from '@/components/ui/plain';
 import { RiskMark } from '../RiskMark';
 import { columnWidths, DATE_COLUMNS, type RowProps } from './columns';
 
