@@ -2,6 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import { useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { paramsFrom, stateFrom, type PanelState, type Params } from '@/domain/panel/address';
+import { afterFrame } from './afterFrame';
 import { beginStep, followSteps } from './history';
 
 /** A `passing` change, such as a keystroke, is no step in the history. */
@@ -9,8 +10,6 @@ export type ChangePanel = (change: Partial<PanelState>, pace?: 'passing') => voi
 
 /** Keeps typing below the rate at which Safari refuses to change the address. */
 const PAUSE_MS = 150;
-/** A new address renders the whole navigation again, so it waits until the change has been drawn. */
-const STEP_MS = 20;
 
 const addressOf = (state: PanelState): string => JSON.stringify(paramsFrom(state));
 
@@ -38,14 +37,8 @@ export function usePanelState(): [PanelState, ChangePanel] {
       if (step && navigation.isFocused()) beginStep();
       navigation.setParams(paramsFrom(state) as never);
     };
-    let timer: ReturnType<typeof setTimeout>;
-    const frame = requestAnimationFrame(
-      () => (timer = setTimeout(write, isStep.current ? STEP_MS : PAUSE_MS)),
-    );
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
+    // A new address renders the whole navigation again.
+    return isStep.current ? afterFrame(write) : afterFrame(write, PAUSE_MS);
   }, [state, navigation]);
 
   useFocusEffect(

@@ -263,6 +263,34 @@ test('counts move at midnight and with a sync, and the selection stays', async (
   await expect(clients).toHaveText(starting('Bäckerei', 'Alpha', 'Calm'));
 });
 
+test('a new order fills the rows in view at once, and those below soon after', async ({
+  page,
+  account,
+  server,
+}) => {
+  await pushAll(account, asChanges(generatePractice({ clients: 40, itemsPerClient: 1, today: inDays(0) })));
+  const rows = rowsOf(page, 'clients');
+  await openAs(page, account, `${server.url}/?sort=-name`);
+  await expect(rows.nth(11)).toBeAttached();
+  const expected = (await rows.allTextContents()).slice(0, 12);
+
+  await page.goto('/?sort=name');
+  await expect(rows.nth(11)).toBeAttached();
+  const firstDrawn = await page.getByRole('table').evaluate(async (table) => {
+    const changed = new Promise((resolve) =>
+      new MutationObserver(resolve).observe(table, { subtree: true, characterData: true }),
+    );
+    table.querySelector('[role=columnheader] button').click();
+    await changed;
+    return [...table.querySelectorAll('[data-row]')]
+      .filter((row) => row.getBoundingClientRect().top < table.getBoundingClientRect().bottom)
+      .map((row) => row.textContent);
+  });
+  expect(firstDrawn.length).toBeGreaterThan(5);
+  expect(firstDrawn).toEqual(expected.slice(0, firstDrawn.length));
+  await expect.poll(async () => (await rows.allTextContents()).slice(0, 12)).toEqual(expected);
+});
+
 test('draws only the rows in view, and scrolls to a bookmarked client', async ({ page, account, server }) => {
   const entries = generatePractice({ clients: 200, itemsPerClient: 1, today: inDays(0) });
   await pushAll(account, asChanges(entries));

@@ -4,6 +4,7 @@ import { FlatList, View } from 'react-native';
 import { SelectControl } from '@/components/ui/controls/SelectControl';
 import { COLUMNS, directionOf, type Sort } from '@/domain/panel/clientList';
 import type { ClientSummary } from '@/domain/panel/summary';
+import { useAfterFrame } from '../afterFrame';
 import { keyRegion } from '../keyMarks';
 import { LIST_WINDOW, type ListProps } from '../lists';
 import { NoMatch } from '../NoMatch';
@@ -47,7 +48,11 @@ export const ClientList = memo(function ClientList(props: ListProps): ReactEleme
   const Row = lead ? ClientCard : ClientRow;
   const table = !lead;
 
-  const { onMeasure, ...scrolling } = useTableScroll(rows, state);
+  const { onMeasure, belowFold, ...scrolling } = useTableScroll(rows, state);
+  // A new search or order starts at the top, so the rows further down are refilled after those are drawn.
+  const order = `${state.sort} ${state.q}`;
+  const earlierRows = useAfterFrame(rows);
+  const reordering = useAfterFrame(order) !== order && table;
 
   const semantics = {
     role: 'table',
@@ -67,7 +72,7 @@ export const ClientList = memo(function ClientList(props: ListProps): ReactEleme
         className={table ? 'web:[scrollbar-gutter:stable] web:[scrollbar-width:thin]' : ''}
         renderItem={({ item, index }) => (
           <Row
-            summary={item}
+            summary={(reordering && belowFold(index) && earlierRows[index]) || item}
             index={index}
             selected={item.client.id === state.client}
             texts={texts}

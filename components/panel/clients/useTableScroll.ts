@@ -4,11 +4,15 @@ import type { PanelState } from '@/domain/panel/address';
 import type { ClientSummary } from '@/domain/panel/summary';
 import type { RowProps } from './columns';
 
-/** Of a row whose name fits on one line. */
+/** Of a row whose name fits on one line. None is lower. */
 const USUAL_HEIGHT = 57;
 
 type Scrolling = Pick<FlatListProps<ClientSummary>, 'getItemLayout' | 'onLayout' | 'onScroll'> &
-  Pick<RowProps, 'onMeasure'> & { ref: RefObject<FlatList<ClientSummary> | null> };
+  Pick<RowProps, 'onMeasure'> & {
+    ref: RefObject<FlatList<ClientSummary> | null>;
+    /** Whether the row is out of sight when the list is at its top. */
+    belowFold(index: number): boolean;
+  };
 
 /**
  * Tells the list where every row lies, drawn or not, so that its scroll bar spans all clients and a
@@ -55,6 +59,7 @@ export function useTableScroll(rows: readonly ClientSummary[], state: PanelState
   return {
     ref,
     onMeasure,
+    belowFold: (index) => index * USUAL_HEIGHT > view.current.height,
     getItemLayout: (_, index) => ({ index, offset: topOf(index), length: topOf(index + 1) - topOf(index) }),
     onScroll: ({ nativeEvent }) => void (view.current.top = nativeEvent.contentOffset.y),
     onLayout({ nativeEvent: { layout } }) {
