@@ -2,6 +2,8 @@
 export const limits = {
   photosPerFinding: 10,
   findingsPerInspection: 2_000,
+  /** A PDF is made in memory, and the browser's engine can address 4 GB. */
+  photosPerPdf: 5_000,
   textLength: 20_000,
   imageMegabytes: 50,
   imageMegapixels: 110,

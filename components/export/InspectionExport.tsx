@@ -9,7 +9,7 @@ import type { Inspection, Seal } from '@/domain/records';
 import type { Report } from '@/domain/report';
 import { draftReport, sealsOf } from '@/domain/seals';
 import { useDataset } from '@/hooks/useDataset';
-import { inspectionDocument } from '@/reports/html/inspection';
+import { hasTooManyPhotos, inspectionDocument } from '@/reports/html/inspection';
 import { loadReport } from '@/services/export/loadReport';
 import { ExportPage } from './ExportPage';
 import { useReportLocale } from './usePdf';
@@ -45,7 +45,11 @@ function ReportExport({ inspection, seal }: { inspection: Inspection; seal?: Sea
   const { report: sealed, retry } = useSealed(id, seal?.id);
   const draft = useMemo(() => (seal ? undefined : draftReport(data, id)), [data, id, seal]);
   const report = draft ?? sealed;
-  const document = useMemo(() => report && inspectionDocument(report, locale), [report, locale]);
+  const tooLarge = !!report && hasTooManyPhotos(report);
+  const document = useMemo(
+    () => (report && !tooLarge ? inspectionDocument(report, locale) : undefined),
+    [report, tooLarge, locale],
+  );
   return (
     <ExportPage
       title={t('inspection.export')}
@@ -54,10 +58,14 @@ function ReportExport({ inspection, seal }: { inspection: Inspection; seal?: Sea
       document={document}
       steps={<InspectionSteps inspectionId={id} current={2} />}
       obstacle={
-        retry && (
-          <Notice tone="upcoming" message={t('export.sealMissing')}>
-            <Button variant="secondary" label={t('common.retry')} onPress={retry} />
-          </Notice>
+        tooLarge ? (
+          <Notice tone="overdue" message={t('export.photoLimit')} />
+        ) : (
+          retry && (
+            <Notice tone="upcoming" message={t('export.sealMissing')}>
+              <Button variant="secondary" label={t('common.retry')} onPress={retry} />
+            </Notice>
+          )
         )
       }
     >

@@ -1,3 +1,4 @@
+import { limits } from '@/config/limits';
 import { papers } from '@/config/print';
 import type { Report, ReportContent } from '@/domain/report';
 import { reportFileName } from '../fileName';
@@ -78,6 +79,9 @@ function inspectionPages(context: Context, report: Report, title: string): Pages
     ],
   });
 }
+
+export const hasTooManyPhotos = ({ content }: Report): boolean =>
+  content.findings.reduce((sum, { photos }) => sum + photos.length, 0) > limits.photosPerPdf;
 
 /** The report of one inspection, signed or draft. */
 export function inspectionDocument(report: Report, locale: ReportLocale): PrintDocument {

@@ -69,6 +69,26 @@ test.describe('with the network cut', () => {
   });
 });
 
+test('a PDF is begun at 5,000 photos, and refused at one more', async ({ page, account, server }) => {
+  const photo = (ownerId: string) =>
+    upsert('photo', { ownerType: 'finding', ownerId, printKey: 'absent', width: 4, height: 3 });
+  const owners = Array.from({ length: 501 }, () => randomUUID());
+  const photos = Array.from({ length: 5001 }, (_, at) => photo(owners[Math.floor(at / 10)]));
+  const findings = owners.map((id, at) => ({
+    id,
+    photoIds: photos.slice(at * 10, at * 10 + 10).map(({ entityId }) => entityId),
+  }));
+  const { inspectionId } = await seedReport(account, { findings });
+  await pushAll(account, photos.slice(0, -1));
+  await openAs(page, account, `${server.url}/inspections/${inspectionId}/export`);
+  await expect(page.getByText(/^Not on this device/)).toBeVisible({ timeout: 60_000 });
+
+  await pushAll(account, photos.slice(-1));
+  await page.reload();
+  await expect(page.getByText('A PDF can have at most 5,000 photos.')).toBeVisible({ timeout: 60_000 });
+  await expect(button(page, 'Export anyway')).toBeHidden();
+});
+
 test.describe('on a phone', () => {
   test.use({ viewport: PHONE, timezoneId: 'Pacific/Pago_Pago' });
 
