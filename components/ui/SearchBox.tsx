@@ -4,6 +4,7 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { colors } from '@/config/theme';
+import { useRightToLeft } from '@/hooks/useRightToLeft';
 import { IconButton } from './Button';
 import { INPUT_TEXT, inputBox } from './Field';
 import { Icon } from './Icon';
@@ -19,6 +20,8 @@ interface Props extends TextInputProps {
 /** A search input with a button that clears it. */
 export function SearchBox({ label, className = '', ...input }: Props): ReactElement {
   const { t } = useTranslation();
+  // The input takes the direction of its text, not the app's, so an icon may stand at either end of it.
+  const bothSides = useRightToLeft() || !!input.value;
   return (
     <View className={`justify-center ${className}`}>
       <TextInput
@@ -28,8 +31,7 @@ export function SearchBox({ label, className = '', ...input }: Props): ReactElem
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        // Both sides leave room for an icon, since the input takes the direction of its text, not the app's.
-        className={`${INPUT_TEXT} ${inputBox({})} py-2.5 pe-11 ps-10`}
+        className={`${INPUT_TEXT} ${inputBox({})} py-2.5 ps-10 ${bothSides ? 'pe-11' : 'pe-1'}`}
         {...input}
       />
       <View className="pointer-events-none absolute start-3">
