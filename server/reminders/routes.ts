@@ -1,5 +1,6 @@
 import { object } from 'yup';
 import { uuid } from '@/domain/fields';
+import { inParallel } from '@/domain/inParallel';
 import { publicUrl } from '../address';
 import { withTeam } from '../database/withTeam';
 import type { Routes } from '../deps';
@@ -28,21 +29,18 @@ export const reminderRoutes: Routes = async (app, deps) => {
 
   app.background.every('Sending reminders', TICK, async (stopping) => {
     /** One failure holds up nobody else's mail, and requests are served between the steps. */
-    async function each<T>(queue: IterableIterator<T>, step: (one: T) => Promise<unknown>): Promise<void> {
-      for (const one of queue) {
+    const each = <T>(items: T[], atOnce: number, step: (one: T) => Promise<unknown>): Promise<void> =>
+      inParallel(items, atOnce, async (one) => {
         if (stopping.aborted) return;
         await step(one).catch((err: unknown) => app.log.warn({ err }, 'A reminder is delayed'));
         await new Promise(setImmediate);
-      }
-    }
+      });
 
-    await each((await teamsBehind(db)).values(), follow);
+    await each(await teamsBehind(db), 1, follow);
     if (mailer.delivers) await releaseHeld(db, now());
-    const envelopes = (await dueEnvelopes(db, now())).values();
+    const envelopes = await dueEnvelopes(db, now());
     const host = new URL(publicUrl(app, settings)).hostname;
-    await Promise.all(
-      Array.from({ length: SENDERS }, () => each(envelopes, (one) => sendEnvelope(deps, one, host))),
-    );
+    await each(envelopes, SENDERS, (one) => sendEnvelope(deps, one, host));
   });
 
   app.background.every('Forgetting old reminders', DAY, () => forgetOldJobs(db, clock()));

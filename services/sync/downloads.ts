@@ -1,5 +1,6 @@
 import type { Dataset } from '@/domain/dataset';
 import { printKeyOf } from '@/domain/findings';
+import { inParallel } from '@/domain/inParallel';
 import { ApiError, isOffline } from '../api';
 import type { Bytes } from '../media/fileStoreType';
 import type { Device } from '../store/device';
@@ -48,11 +49,8 @@ export class Downloader {
     const held = new Set(await files.keys());
     const missing = [...new Set(needed)].filter((key) => !held.has(key));
     if (missing.length === 0) this.completeFor = needed;
-    const due = missing.filter((key) => (this.absent.get(key)?.notBefore ?? 0) <= clock()).reverse();
-    const work = async (): Promise<void> => {
-      for (let key; (key = due.pop());) await this.prefetch(key);
-    };
-    await Promise.all(Array.from({ length: AT_ONCE }, work));
+    const due = missing.filter((key) => (this.absent.get(key)?.notBefore ?? 0) <= clock());
+    await inParallel(due, AT_ONCE, (key) => this.prefetch(key));
   }
 
   private async prefetch(key: string): Promise<void> {

@@ -1,3 +1,4 @@
+import { inParallel } from '@/domain/inParallel';
 import { sampleDocument } from '@/reports/html/sample';
 import { settingOf, type Setting } from '@/reports/html/setting';
 import type { ReportLocale } from '@/reports/locale';
@@ -27,18 +28,15 @@ const AT_ONCE = 50;
 
 async function collect(keys: readonly string[], { signal, onPictures }: Oversight) {
   const pictures = new Map<string, Uint8Array>();
-  const waiting = [...keys].reverse();
   let done = 0;
   onPictures(done, keys.length);
-  const work = async (): Promise<void> => {
-    for (let key; !signal.aborted && (key = waiting.pop());) {
-      const bytes = await fetchFile(key);
-      // A file that is no image counts as missing, since it would stop the whole export.
-      if (bytes && headerOf(bytes)?.width) pictures.set(key, bytes);
-      if (++done % AT_ONCE === 0 || done === keys.length) onPictures(done, keys.length);
-    }
-  };
-  await Promise.all(Array.from({ length: AT_ONCE }, work));
+  await inParallel(keys, AT_ONCE, async (key) => {
+    if (signal.aborted) return;
+    const bytes = await fetchFile(key);
+    // A file that is no image counts as missing, since it would stop the whole export.
+    if (bytes && headerOf(bytes)?.width) pictures.set(key, bytes);
+    if (++done % AT_ONCE === 0 || done === keys.length) onPictures(done, keys.length);
+  });
   return pictures;
 }
 
