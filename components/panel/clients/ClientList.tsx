@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { SelectControl } from '@/components/ui/controls/SelectControl';
@@ -51,8 +51,8 @@ export const ClientList = memo(function ClientList(props: ListProps): ReactEleme
   const { onMeasure, belowFold, ...scrolling } = useTableScroll(rows, state);
   // A new search or order starts at the top, so the rows further down are refilled after those are drawn.
   const order = `${state.sort} ${state.q}`;
-  const earlierRows = useAfterFrame(rows);
-  const reordering = useAfterFrame(order) !== order && table;
+  const drawn = useAfterFrame(useMemo(() => (table ? { order, rows } : undefined), [table, order, rows]));
+  const earlierRows = drawn?.order === order ? undefined : drawn?.rows;
 
   const semantics = {
     role: 'table',
@@ -72,7 +72,7 @@ export const ClientList = memo(function ClientList(props: ListProps): ReactEleme
         className={table ? 'web:[scrollbar-gutter:stable] web:[scrollbar-width:thin]' : ''}
         renderItem={({ item, index }) => (
           <Row
-            summary={(reordering && belowFold(index) && earlierRows[index]) || item}
+            summary={(table && belowFold(index) && earlierRows?.[index]) || item}
             index={index}
             selected={item.client.id === state.client}
             texts={texts}
