@@ -2,7 +2,7 @@ import type { Report } from './report';
 
 export const WORD_TYPE = 'application/vnd.openxmlformats-officedocument.wordprocessingml.document';
 
-/** The server holds the whole file in memory, and so does the phone that receives it. */
+/** The device that receives the file holds all of it in memory. */
 export const WORD_PHOTO_MEGABYTES = 200;
 
 /** The body of `POST /export/docx`. Language and country default to the user's. */
